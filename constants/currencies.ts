@@ -1,0 +1,14 @@
+export const CURRENCIES = ['GBP', 'EUR', 'USD', 'CAD', 'AUD', 'CHF'] as const;
+export type Currency = (typeof CURRENCIES)[number];
+
+export const CURRENCY_LABELS: Record<Currency, string> = {
+  GBP: 'Pound sterling',
+  EUR: 'Euro',
+  USD: 'US dollar',
+  CAD: 'Canadian dollar',
+  AUD: 'Australian dollar',
+  CHF: 'Swiss franc',
+};
+
+/** The same for every supported currency. */
+export const MINOR_UNITS_PER_UNIT = 100;

@@ -1,0 +1,2 @@
+/** The outcome of parsing user input. `message` is user text. */
+export type ParseResult<Value> = { ok: true; value: Value } | { ok: false; message: string };
