@@ -1,14 +1,8 @@
+import type { LocalNotification } from '@/types/notification';
+
 export interface NotificationPermission {
   granted: boolean;
   canAskAgain: boolean;
-}
-
-export interface LocalNotification {
-  id: string;
-  title: string;
-  body: string;
-  /** A `date` in the past is dropped on Android and rejected on iOS. */
-  trigger: { type: 'date'; date: Date } | { type: 'daily'; hour: number };
 }
 
 export interface Notifications {
