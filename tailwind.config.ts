@@ -1,7 +1,13 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 
-import { buildColorVariables, DARK_PALETTE, FONT_FAMILIES, LIGHT_PALETTE } from './constants/theme';
+import {
+  buildColorVariables,
+  DARK_PALETTE,
+  FONT_FAMILIES,
+  LIGHT_PALETTE,
+  SCREEN_GUTTER,
+} from './constants/theme';
 
 const lightVariables = buildColorVariables(LIGHT_PALETTE);
 const darkVariables = buildColorVariables(DARK_PALETTE);
@@ -21,7 +27,7 @@ export default {
     fontFamily: FONT_FAMILIES,
     fontWeight: {},
     extend: {
-      spacing: { gutter: '20px' },
+      spacing: { gutter: `${SCREEN_GUTTER}px` },
       borderRadius: { control: '10px', card: '16px', sheet: '28px' },
     },
   },

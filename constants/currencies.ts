@@ -1,7 +1,7 @@
 export const CURRENCIES = ['GBP', 'EUR', 'USD', 'CAD', 'AUD', 'CHF'] as const;
 export type Currency = (typeof CURRENCIES)[number];
 
-export const CURRENCY_LABELS: Record<Currency, string> = {
+const CURRENCY_NAMES: Record<Currency, string> = {
   GBP: 'Pound sterling',
   EUR: 'Euro',
   USD: 'US dollar',
@@ -9,6 +9,12 @@ export const CURRENCY_LABELS: Record<Currency, string> = {
   AUD: 'Australian dollar',
   CHF: 'Swiss franc',
 };
+
+export const CURRENCY_OPTIONS = CURRENCIES.map((value) => ({
+  value,
+  label: value,
+  description: CURRENCY_NAMES[value],
+}));
 
 /** The same for every supported currency. */
 export const MINOR_UNITS_PER_UNIT = 100;

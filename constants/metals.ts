@@ -1,3 +1,5 @@
+import { buildOptions } from '@/utils/options';
+
 export const METALS = ['gold', 'silver', 'platinum', 'palladium'] as const;
 export type Metal = (typeof METALS)[number];
 
@@ -7,6 +9,8 @@ export const METAL_LABELS: Record<Metal, string> = {
   platinum: 'Platinum',
   palladium: 'Palladium',
 };
+
+export const METAL_OPTIONS = buildOptions(METALS, METAL_LABELS);
 
 export const METAL_SYMBOLS: Record<Metal, string> = {
   gold: 'Au',

@@ -1,3 +1,5 @@
+import { buildOptions } from '@/utils/options';
+
 export const PIECE_FORMS = ['coin', 'bar', 'round', 'jewellery', 'scrap', 'other'] as const;
 export type PieceForm = (typeof PIECE_FORMS)[number];
 
@@ -9,3 +11,5 @@ export const PIECE_FORM_LABELS: Record<PieceForm, string> = {
   scrap: 'Scrap',
   other: 'Other',
 };
+
+export const PIECE_FORM_OPTIONS = buildOptions(PIECE_FORMS, PIECE_FORM_LABELS);

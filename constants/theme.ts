@@ -9,6 +9,7 @@ export const LIGHT_PALETTE = {
   tinted: '#FAF7F0',
   border: '#E0E0E0',
   track: '#C3C9C6',
+  thumb: '#FFFFFF',
   scrim: '#0D151399',
   foreground: '#101614',
   muted: '#656B69',
@@ -38,6 +39,7 @@ export const DARK_PALETTE: Palette = {
   tinted: '#1F241C',
   border: '#2B3A35',
   track: '#4A5A54',
+  thumb: '#F2F1EC',
   scrim: '#000000B3',
   foreground: '#F2F1EC',
   muted: '#A2ADA8',
@@ -72,9 +74,23 @@ export const METAL_COLORS = {
   palladium: { highlight: '#EEE5E0', base: '#A88F85', lettering: '#523F38' },
 } as const;
 
+/** Colours of allocation shares, by rank. Each is distinct on both the light and the dark card. */
+export const SHARE_COLORS = [
+  '#3F7D6E',
+  '#C9A13B',
+  '#7F9DB0',
+  '#B5714F',
+  '#8A7BA8',
+  '#A9B1B9',
+  '#D4C19C',
+];
+
+export const SCREEN_GUTTER = 20;
+export const TAB_BAR = { height: 70, minimumOffset: 14 } as const;
+
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
+
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
   extrabold: 'Inter_800ExtraBold',

@@ -11,6 +11,8 @@ export function tokenizeName(text: string): string[] {
   return normalizeSearchText(text).match(/\d+(?:[./]\d+)?|\p{L}+/gu) ?? [];
 }
 
+const itemsById = new Map(CATALOGUE.map((item) => [item.id, item]));
+
 const searchEntries = CATALOGUE.map((item) => ({
   item,
   tokens: tokenizeName([item.name, item.series, item.metal, item.form, item.country].join(' ')),
@@ -33,7 +35,7 @@ export function searchCatalogue(query: string, metal: Metal | null = null): Cata
 }
 
 export function findCatalogueItem(id: string | undefined): CatalogueItem | undefined {
-  return CATALOGUE.find((item) => item.id === id);
+  return id === undefined ? undefined : itemsById.get(id);
 }
 
 export function getCatalogueWeight(item: CatalogueItem): PieceWeight {

@@ -26,6 +26,15 @@ export function convertCost(
   return purchase.convertedCost?.currency === currency ? purchase.convertedCost.amount : null;
 }
 
+/** Returns the part of `amount` that falls to the first `pieceCount` of `quantity` pieces. */
+export function prorateAmount(
+  amount: MinorUnits,
+  pieceCount: number,
+  quantity: number,
+): MinorUnits {
+  return Math.round(amount * (pieceCount / quantity));
+}
+
 /**
  * Returns the cost of `pieceCount` pieces from `startIndex`. It is a difference of rounded
  * cumulative costs, so the shares of a lot add up to its cost exactly.
@@ -38,8 +47,10 @@ function calculateCostShare(
 ): MinorUnits | null {
   const cost = purchase && convertCost(purchase, currency, snapshots);
   if (cost === null) return null;
-  const costBefore = Math.round(cost * (startIndex / holding.quantity));
-  return Math.round(cost * ((startIndex + pieceCount) / holding.quantity)) - costBefore;
+  return (
+    prorateAmount(cost, startIndex + pieceCount, holding.quantity) -
+    prorateAmount(cost, startIndex, holding.quantity)
+  );
 }
 
 /** Returns the held pieces' share of the cost in `currency`, or null without a purchase or a rate. */

@@ -44,7 +44,10 @@ function matchesStatus({ status }: Position, filter: StatusFilter): boolean {
 }
 
 /** Applies every criterion except `query`, which `searchPositions` applies. */
-export function filterPositions(positions: Position[], filter: HoldingFilter): Position[] {
+export function filterPositions(
+  positions: Position[],
+  filter: Omit<HoldingFilter, 'query'>,
+): Position[] {
   const { metals, forms, locationKeys, status, isPremiumUnknown } = filter;
   return positions.filter(
     (position) =>

@@ -30,6 +30,13 @@ export function countDisposedPieces(disposals: Disposal[]): number {
   return disposals.reduce((pieceCount, disposal) => pieceCount + disposal.quantity, 0);
 }
 
+/** Orders by date and then by id, so that each disposal's cost share is independent of storage order. */
+export function sortDisposals(disposals: Disposal[]): Disposal[] {
+  return [...disposals].sort(
+    (first, second) => ascending(first.date, second.date) || ascending(first.id, second.id),
+  );
+}
+
 function getStatus(heldQuantity: number, acquiredQuantity: number): HoldingStatus {
   if (heldQuantity === acquiredQuantity) return 'held';
   return heldQuantity === 0 ? 'disposed' : 'partlyDisposed';
@@ -42,10 +49,10 @@ export function buildPositions(
 ): Position[] {
   const purchasesByHoldingId = new Map<string, Purchase>();
   for (const purchase of records.purchases) purchasesByHoldingId.set(purchase.holdingId, purchase);
-  const sortedDisposals = [...records.disposals].sort((first, second) =>
-    ascending(first.date, second.date),
+  const disposalsByHoldingId = group(
+    sortDisposals(records.disposals),
+    (disposal) => disposal.holdingId,
   );
-  const disposalsByHoldingId = group(sortedDisposals, (disposal) => disposal.holdingId);
 
   return records.holdings.map((holding) => {
     const disposals = disposalsByHoldingId.get(holding.id) ?? [];
@@ -64,7 +71,14 @@ export function buildPositions(
   });
 }
 
-/** Returns the purchase date, or else the date on which the holding was created. */
-export function getAcquisitionDate({ holding, purchase }: Position): CalendarDate {
-  return purchase?.date ?? getCalendarDate(holding.createdAt);
+/**
+ * Returns the purchase date. Without one, returns the date on which the holding was created, or
+ * that of its first disposal if that is earlier.
+ */
+export function getAcquisitionDate({ holding, purchase, disposals }: Position): CalendarDate {
+  if (purchase?.date) return purchase.date;
+  const creationDate = getCalendarDate(holding.createdAt);
+  return disposals.length > 0 && disposals[0].date < creationDate
+    ? disposals[0].date
+    : creationDate;
 }

@@ -1,6 +1,8 @@
 import type { Currency } from '@/constants/currencies';
 import { mapMetals, type Metal } from '@/constants/metals';
 import type { DailySnapshot, SpotQuote } from '@/types/spot';
+import { formatAge } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 import { getSnapshotRate } from './exchangeRates';
 
@@ -12,6 +14,12 @@ export type Prices = Record<Metal, SpotQuote | null>;
 /** A quote dated in the future is also stale: the clock was set back, so its age is unknown. */
 export function isQuoteStale(quote: SpotQuote, now: Date): boolean {
   return Math.abs(now.getTime() - Date.parse(quote.fetchedAt)) > MAX_QUOTE_AGE_MS;
+}
+
+/** Returns the mark of a manual or stale quote, such as "Stale · 2 h", or null if it needs none. */
+export function describeQuoteCaveat(quote: SpotQuote, now: Date): string | null {
+  const staleMark = isQuoteStale(quote, now) && `Stale · ${formatAge(quote.fetchedAt, now)}`;
+  return joinDetails([quote.isManual && 'Your price', staleMark]) || null;
 }
 
 /** Converts at the latest recorded rate. The result is as old as the older of quote and rate. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { YEAR_STARTS } from '@/constants/disposals';
 import { DISPLAY_UNITS } from '@/constants/units';
 
-import { currencySchema, timestampSchema } from './primitives';
+import { currencySchema, labelSchema, timestampSchema } from './primitives';
 
 /** Preferences that are saved with the ledger and carried by a backup. */
 export const settingsSchema = z.object({
@@ -16,6 +16,9 @@ export const settingsSchema = z.object({
   dailyHour: z.int().min(0).max(23),
   csvIncludeLocations: z.boolean(),
   lastBackupAt: timestampSchema.nullable(),
+  /** Printed on the insurance schedule, as is `policyNumber`. */
+  ownerName: labelSchema.optional(),
+  policyNumber: labelSchema.optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

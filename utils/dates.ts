@@ -47,6 +47,11 @@ export function formatTimestamp(timestamp: Timestamp, now: Date): string {
   return format(timestamp, isSameDay(timestamp, now) ? 'HH:mm' : 'd MMM, HH:mm');
 }
 
+/** Formats `timestamp` as "8 Jan 2027, 09:38". */
+export function formatFullTimestamp(timestamp: Timestamp): string {
+  return format(timestamp, 'd MMM yyyy, HH:mm');
+}
+
 /** Formats the time between `timestamp` and `now` as "45 min", "2 h" or "3 d". */
 export function formatAge(timestamp: Timestamp, now: Date): string {
   const minuteCount = Math.abs(differenceInMinutes(now, timestamp));

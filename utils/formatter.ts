@@ -1,15 +1,24 @@
 import type { Currency } from '@/constants/currencies';
+import { MASK, MISSING_VALUE } from '@/constants/placeholders';
 import type { DisplayUnit, WeightUnit } from '@/constants/units';
 import type { MinorUnits } from '@/types/primitives';
 
 import { convertFromGrams, convertToMajorUnits } from './units';
 
-export const MASK = '••••';
-export const MISSING_VALUE = '—';
-
 const MINUS_SIGN = '−';
 const WEIGHT_DECIMALS: Record<DisplayUnit, number> = { g: 2, ozt: 3 };
 const MAX_DECIMALS = 12;
+const MAGNITUDES = [
+  { divisor: 1e9, suffix: 'bn' },
+  { divisor: 1e6, suffix: 'm' },
+  { divisor: 1e3, suffix: 'k' },
+];
+
+interface AmountWithPercent {
+  amount: MinorUnits;
+  percent: number | null;
+  currency: Currency;
+}
 
 export interface FormatterOptions {
   locale: string;
@@ -24,6 +33,12 @@ export interface Formatter {
   isMasked: boolean;
   /** "£1,234.56" */
   formatMoney: (amount: MinorUnits | null, currency?: Currency) => string;
+  /** "£1,234.56", or "Incomplete" for null. */
+  formatTotal: (amount: MinorUnits | null) => string;
+  /** An axis label: "£39.5k" */
+  formatCompactMoney: (amount: MinorUnits) => string;
+  /** "+£12.00", or "Unknown" for null. */
+  formatGain: (amount: MinorUnits | null, currency?: Currency) => string;
   /** "+£12.00" */
   formatSignedMoney: (amount: MinorUnits | null, currency?: Currency) => string;
   /** A price per ounce or per gram, in major units: "£2,815.59" */
@@ -33,11 +48,9 @@ export interface Formatter {
   /** "+13.3%" */
   formatSignedPercent: (percent: number | null) => string;
   /** "+£12.00 (+1.2%)", without the brackets when `percent` is null. */
-  formatChange: (change: {
-    amount: MinorUnits;
-    percent: number | null;
-    currency?: Currency;
-  }) => string;
+  formatChange: (change: AmountWithPercent) => string;
+  /** "£60.00 (13.3%)", or "Unknown" for null. */
+  formatPremium: (premium: AmountWithPercent | null) => string;
   /** A calculated weight, rounded for display: "7.32 g", "0.235 ozt" */
   formatWeight: (grams: number | null, unit?: DisplayUnit) => string;
   /** A weight as it was entered or published: "16.965 g", "0.1 ozt" */
@@ -113,6 +126,16 @@ export function createFormatter(options: FormatterOptions): Formatter {
     isMasked,
     formatMoney: (amount, currency) =>
       formatPrivateValue(amount, (value) => formatCurrency(convertToMajorUnits(value), currency)),
+    formatTotal: (amount) => (amount === null ? 'Incomplete' : formatter.formatMoney(amount)),
+    formatCompactMoney: (amount) =>
+      formatPrivateValue(convertToMajorUnits(amount), (value) => {
+        const { divisor = 1, suffix = '' } =
+          MAGNITUDES.find((magnitude) => value >= magnitude.divisor) ?? {};
+        const text = getNumberFormat(locale, 0, 3, options.currency).format(value / divisor);
+        return text.replace(/\d(?=\D*$)/, `$&${suffix}`);
+      }),
+    formatGain: (amount, currency) =>
+      amount === null ? 'Unknown' : formatter.formatSignedMoney(amount, currency),
     formatSignedMoney: (amount, currency) =>
       formatPrivateValue(amount, (value) =>
         formatCurrency(convertToMajorUnits(value), currency, '+'),
@@ -130,6 +153,13 @@ export function createFormatter(options: FormatterOptions): Formatter {
           ? amountText
           : `${amountText} (${formatter.formatSignedPercent(percent)})`;
       }),
+    formatPremium(premium) {
+      if (premium === null) return 'Unknown';
+      const amountText = formatter.formatMoney(premium.amount, premium.currency);
+      return isMasked || premium.percent === null
+        ? amountText
+        : `${amountText} (${formatter.formatPercent(premium.percent)})`;
+    },
     formatWeight: (grams, unit = options.displayUnit) =>
       formatPrivateValue(grams, (value) => {
         const weight = convertFromGrams(value, unit);
