@@ -1,4 +1,5 @@
 import { buildPositions, type Position } from '@/domain/positions';
+import { buildPremiumReport, type PremiumReport } from '@/domain/premiumReport';
 import { resolvePrices, type Prices } from '@/domain/prices';
 import { calculateTotals, type Totals } from '@/domain/totals';
 import type { Ledger } from '@/types/ledger';
@@ -16,4 +17,8 @@ export const selectPositions = memoizeLatest((ledger: Ledger): Position[] =>
 
 export const selectTotals = memoizeLatest((ledger: Ledger): Totals =>
   calculateTotals(selectPositions(ledger)),
+);
+
+export const selectPremiumReport = memoizeLatest((ledger: Ledger): PremiumReport =>
+  buildPremiumReport(selectPositions(ledger), ledger.settings.currency, ledger.snapshots),
 );
