@@ -1,0 +1,88 @@
+/**
+ * The fields that a column can be mapped to. `headers` lists the usual header names, most specific
+ * first, in lower case and without any unit, currency, "each" or "total".
+ */
+export const MAPPABLE_FIELDS = {
+  name: {
+    label: 'Name',
+    headers:
+      'name, item name, product name, coin name, item, product, description, title, piece, coin, bezeichnung',
+  },
+  metal: { label: 'Metal', headers: 'metal, metal type, material, composition, metall' },
+  form: { label: 'Form', headers: 'form, type, item type, category, format' },
+  quantity: {
+    label: 'Quantity',
+    headers: 'quantity, qty, count, pieces, pcs, units, number of pieces, anzahl',
+  },
+  grossWeight: {
+    label: 'Gross weight',
+    headers: 'gross weight, gross wt, gross, weight, wt, mass, gewicht',
+  },
+  fineWeight: {
+    label: 'Fine weight',
+    headers:
+      'fine weight, agw, asw, apw, fine wt, fine, pure weight, pure, fine content, metal content, gold content, silver content, actual gold weight, actual silver weight, feingewicht',
+  },
+  weightUnit: { label: 'Weight unit', headers: 'weight unit, unit, uom, unit of measure, einheit' },
+  purity: { label: 'Purity', headers: 'purity, fineness, hallmark, feinheit, feingehalt' },
+  karat: { label: 'Karat', headers: 'karat, carat, karats, kt, ct' },
+  stones: { label: 'Stones', headers: 'stones, stone weight, stone' },
+  year: { label: 'Year', headers: 'year, mint year, jahr' },
+  serialNumber: { label: 'Serial number', headers: 'serial number, serial no, serial' },
+  location: {
+    label: 'Location',
+    headers: 'location, storage location, storage, stored at, kept, where, lagerort',
+  },
+  notes: { label: 'Notes', headers: 'notes, note, comments, comment, remarks, description' },
+  purchaseDate: {
+    label: 'Purchase date',
+    headers:
+      'purchase date, date purchased, date bought, date of purchase, date acquired, acquisition date, order date, bought on, purchased, bought, acquired, date, kaufdatum, datum',
+  },
+  price: {
+    label: 'Price',
+    headers:
+      'purchase price, price paid, amount paid, buy price, buying price, purchase cost, cost price, price, paid, cost, cost basis, kaufpreis, preis',
+  },
+  postage: {
+    label: 'Postage',
+    headers: 'postage, shipping, shipping cost, delivery, p p, versand',
+  },
+  vat: { label: 'VAT', headers: 'vat, tax, taxes, sales tax, gst, mwst' },
+  currency: { label: 'Currency', headers: 'purchase currency, currency, ccy, wahrung' },
+  dealer: {
+    label: 'Dealer',
+    headers: 'dealer, seller, vendor, supplier, bought from, purchased from, source, shop, handler',
+  },
+  spot: {
+    label: 'Spot on the day',
+    headers:
+      'spot at purchase, spot price at purchase, spot on the day, purchase spot, spot price, spot',
+  },
+  status: { label: 'Status', headers: 'status, sold, disposed, disposal type' },
+  saleDate: {
+    label: 'Sale date',
+    headers: 'sale date, date sold, sold date, sold on, disposal date',
+  },
+  proceeds: {
+    label: 'Proceeds',
+    headers: 'proceeds, sale proceeds, sale price, sold for, sold price',
+  },
+};
+
+export type MappableField = keyof typeof MAPPABLE_FIELDS;
+export const MAPPABLE_FIELD_NAMES = Object.keys(MAPPABLE_FIELDS) as MappableField[];
+
+/** Adds the fields that only a known export supplies. */
+export type Field =
+  | MappableField
+  | 'saleCurrency'
+  | 'heldQuantity'
+  | 'spotSource'
+  | 'convertedCost'
+  | 'convertedCurrency'
+  | 'catalogueId'
+  | 'holdingId';
+
+/** The column index of each mapped field. */
+export type Mapping = Partial<Record<Field, number>>;
