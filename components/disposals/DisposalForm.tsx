@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { ChipOptions } from '@/components/ui/ChipOptions';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { Columns } from '@/components/ui/Columns';
+import { Columns, WIDE_COLUMN_WIDTH } from '@/components/ui/Columns';
 import { Field } from '@/components/ui/Field';
 import { FooterStats } from '@/components/ui/FooterStats';
 import { FormDateField } from '@/components/ui/FormDateField';
@@ -93,7 +93,7 @@ export function DisposalForm({ position, storedDisposalId }: DisposalFormProps):
           />
         </ChipRow>
       </Field>
-      <Columns>
+      <Columns minimumWidth={WIDE_COLUMN_WIDTH}>
         <FormDateField control={control} name="date" label="Date" />
         <FormQuantityField
           control={control}

@@ -5,24 +5,22 @@ import type { ReactElement } from 'react';
 
 import { DisposalRow } from '@/components/disposals/DisposalRow';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { listDisposalEntries } from '@/domain/disposalLog';
 import { deleteHoldings } from '@/domain/ledgerUpdates';
 import type { Position } from '@/domain/positions';
 import { navigateBack } from '@/hooks/navigation';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useLedger } from '@/hooks/useLedger';
 import { useSaveLedger } from '@/hooks/useSaveLedger';
 
 import { HoldingHeader } from './HoldingHeader';
 import { PurchaseCard } from './PurchaseCard';
+import { RecordsCard } from './RecordsCard';
 import { ValuationCard } from './ValuationCard';
 
 interface HoldingDetailProps {
@@ -34,7 +32,6 @@ interface HoldingDetailProps {
 export function HoldingDetail({ position, onDelete }: HoldingDetailProps): ReactElement {
   const { holding } = position;
   const params = { id: holding.id };
-  const formatter = useFormatter();
   const saveLedger = useSaveLedger();
   const { requestConfirmation } = useFeedback();
   const disposalEntries = listDisposalEntries([position], useLedger().snapshots);
@@ -97,13 +94,7 @@ export function HoldingDetail({ position, onDelete }: HoldingDetailProps): React
           </RowGroup>
         </Section>
       )}
-      {holding.notes !== undefined && (
-        <Section title="Notes">
-          <Card className="p-3.5">
-            <Text variant="paragraph">{formatter.formatPrivateText(holding.notes)}</Text>
-          </Card>
-        </Section>
-      )}
+      <RecordsCard holding={holding} />
     </Screen>
   );
 }

@@ -24,8 +24,6 @@ export function HoldingHeader({ position }: { position: Position }): ReactElemen
     `${METAL_LABELS[holding.metal]} ${holding.form === 'other' ? 'piece' : holding.form}`,
     holding.year?.toString(),
     holding.location !== undefined && formatter.formatPrivateText(holding.location),
-    holding.serialNumber !== undefined &&
-      `No. ${formatter.formatPrivateText(holding.serialNumber)}`,
   ]);
 
   return (
@@ -40,7 +38,9 @@ export function HoldingHeader({ position }: { position: Position }): ReactElemen
           ) : (
             <Badge label="Disposed" />
           )}
-          <Note className="shrink">{description}</Note>
+          <Note numberOfLines={2} className="shrink">
+            {description}
+          </Note>
         </View>
       </ScreenTitle>
       {heldQuantity > 0 && (

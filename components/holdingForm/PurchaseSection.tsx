@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Columns } from '@/components/ui/Columns';
+import { Columns, WIDE_COLUMN_WIDTH } from '@/components/ui/Columns';
 import { FooterStats } from '@/components/ui/FooterStats';
 import { FormDateField } from '@/components/ui/FormDateField';
 import { FormSegmentedControl } from '@/components/ui/FormSegmentedControl';
@@ -63,7 +63,7 @@ export function PurchaseSection(props: HoldingSectionProps): ReactElement {
           />
         }
       />
-      <Columns>
+      <Columns minimumWidth={WIDE_COLUMN_WIDTH}>
         <FormDateField control={control} name="purchase.date" label="Date" />
         <SelectField
           label="Currency"

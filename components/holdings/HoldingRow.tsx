@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
@@ -15,6 +16,8 @@ import { useLedger } from '@/hooks/useLedger';
 import { formatDate } from '@/utils/dates';
 import type { Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 /** Returns the figure by which the list is sorted, or else the fine weight of any held pieces. */
 function describeSortValue(
@@ -55,6 +58,7 @@ export const HoldingRow = memo(function HoldingRow({
 }: HoldingRowProps): ReactElement {
   const formatter = useFormatter();
   const { holding, heldQuantity } = position;
+  const { width } = useWindowDimensions();
   const isDisposed = heldQuantity === 0;
   return (
     <ListRow
@@ -63,7 +67,13 @@ export const HoldingRow = memo(function HoldingRow({
         formatter.formatCount(isDisposed ? holding.quantity : heldQuantity, 'piece'),
         describeSortValue(position, sortKey, formatter),
       ])}
-      leading={<PieceIcon metal={holding.metal} form={holding.form} size={42} />}
+      leading={
+        <PieceIcon
+          metal={holding.metal}
+          form={holding.form}
+          size={width < NARROW_SCREEN_WIDTH ? 28 : 42}
+        />
+      }
       trailing={isDisposed ? <Badge label="Disposed" /> : <HoldingValue position={position} />}
       onPress={() => router.navigate({ pathname: '/holdings/[id]', params: { id: holding.id } })}
     />

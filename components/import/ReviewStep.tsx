@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { ChipOptions } from '@/components/ui/ChipOptions';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { Columns } from '@/components/ui/Columns';
@@ -40,7 +41,16 @@ export function ReviewStep({ flow, draft, proposal }: ImportStepProps): ReactEle
   }, SAVE_FAILURE_MESSAGE);
 
   return (
-    <ScreenFrame>
+    <ScreenFrame
+      actions={
+        proposal.questions.length > 0 && (
+          <Chip
+            label="Change answers"
+            onPress={() => flow.setStep({ name: 'questions', draft, proposal })}
+          />
+        )
+      }
+    >
       <VirtualList<Position | OmittedRow>
         header={
           <>

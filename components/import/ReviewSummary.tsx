@@ -40,7 +40,7 @@ export function ReviewSummary({
       />
       {skippedCount > 0 && (
         <Banner
-          message={`${formatter.formatCount(skippedCount, 'row')} will be skipped. Each has its reason below.`}
+          message={`${formatter.formatCount(skippedCount, 'row')} will be skipped. Tap Skipped to see why.`}
         />
       )}
       {formatNotice !== undefined && <Banner tone="link" icon={Info} message={formatNotice} />}

@@ -86,7 +86,9 @@ export function MetalStats({ positions }: { positions: Position[] }): ReactEleme
           ))}
         </StatTile>
       </Columns>
-      {omissions.length > 0 && <Note>These four leave out {formatList(omissions)}.</Note>}
+      {omissions.length > 0 && (
+        <Note>These figures and the cost line leave out {formatList(omissions)}.</Note>
+      )}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { HistoryChart } from '@/components/charts/HistoryChart';
 import { Card } from '@/components/ui/Card';
 import { ChipOptions } from '@/components/ui/ChipOptions';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { METAL_LABELS, METAL_OPTIONS, type Metal } from '@/constants/metals';
 import { METAL_COLORS } from '@/constants/theme';
@@ -56,9 +56,9 @@ function FineWeightHistory(): ReactElement {
   const metal = selectedMetal ?? metalOptions[0]?.value ?? 'gold';
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipRow>
         <ChipOptions options={metalOptions} selectedValues={[metal]} onPress={setSelectedMetal} />
-      </View>
+      </ChipRow>
       <HistoryChart
         title={`${METAL_LABELS[metal]} fine weight`}
         height={CHART_HEIGHT}
@@ -81,7 +81,7 @@ function FineWeightHistory(): ReactElement {
 export function HistoryCard(): ReactElement {
   const [measure, setMeasure] = useState('value');
   return (
-    <Card className="gap-1.5 p-3.5">
+    <Card className="gap-2.5 p-3.5">
       <SegmentedControl
         label="Chart of"
         options={MEASURE_OPTIONS}

@@ -8,10 +8,12 @@ import { Note } from '@/components/ui/Note';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { TextField } from '@/components/ui/TextField';
+import { calculatePercent } from '@/domain/change';
 import { createOptionalAmountField } from '@/domain/forms/fieldSchemas';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useSettings } from '@/hooks/useLedger';
 import { SAVE_FAILURE_MESSAGE } from '@/hooks/useSaveLedger';
 import type { ScrapCalculator } from '@/hooks/useScrapCalculator';
 import { useServices } from '@/hooks/useServices';
@@ -26,6 +28,9 @@ export function ScrapForm({ calculator }: { calculator: ScrapCalculator }): Reac
   const { requestConfirmation } = useFeedback();
   const offer = createOptionalAmountField(useServices().region).safeParse(calculator.offerText);
   const [saveHoldings, isSaving] = useAsyncAction(calculator.saveHoldings, SAVE_FAILURE_MESSAGE);
+  const { currency } = useSettings();
+  const offerPercent =
+    offer.data === undefined ? null : calculatePercent(offer.data, valuation.meltValue ?? 0);
   const hasPieces = valuation.metals.length > 0;
 
   async function confirmClear(): Promise<void> {
@@ -62,6 +67,9 @@ export function ScrapForm({ calculator }: { calculator: ScrapCalculator }): Reac
       <TextField
         label="Dealer's offer"
         placeholder="Optional"
+        suffix={
+          offerPercent === null ? currency : `${formatter.formatPercent(offerPercent)} of melt`
+        }
         inputMode="decimal"
         value={calculator.offerText}
         onChangeText={calculator.setOfferText}

@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Columns } from '@/components/ui/Columns';
+import { Columns, WIDE_COLUMN_WIDTH } from '@/components/ui/Columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Note } from '@/components/ui/Note';
 import { Section } from '@/components/ui/Section';
@@ -46,11 +46,11 @@ export function SpotPrices(): ReactElement {
       }
     >
       <View className="gap-3">
-        <Columns>
+        <Columns minimumWidth={WIDE_COLUMN_WIDTH}>
           <SpotCard metal="gold" />
           <SpotCard metal="silver" />
         </Columns>
-        <Columns>
+        <Columns minimumWidth={WIDE_COLUMN_WIDTH}>
           <SpotCard metal="platinum" />
           <SpotCard metal="palladium" />
         </Columns>

@@ -1,6 +1,9 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+/** Two such columns stack on a screen 320 wide. */
+export const WIDE_COLUMN_WIDTH = 150;
+
 interface ColumnsProps extends PropsWithChildren {
   /** The least width of a column at the default text size. */
   minimumWidth?: number;

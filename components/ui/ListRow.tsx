@@ -2,6 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type AccessibilityProps } from 'react-native';
 
+import { bindUnitsToNumbers } from '@/utils/text';
+
 import { Icon } from './Icon';
 import { Note } from './Note';
 import { Text, type TextTone } from './Text';
@@ -38,7 +40,7 @@ export function ListRow({
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <View className="min-w-0 shrink grow basis-[40%]">
           <Text tone={titleTone} numberOfLines={3}>
-            {title}
+            {bindUnitsToNumbers(title)}
           </Text>
           {subtitle ? <Note numberOfLines={4}>{subtitle}</Note> : null}
         </View>
