@@ -49,6 +49,13 @@ const releaseSyntax = [
   },
 ];
 
+const PRIVATE_FIELDS =
+  'location|dealer|notes|serialNumber|quantity|heldQuantity|grossWeight|stoneGrams|fineGrams|meltValue';
+const unmaskedField = {
+  selector: `:matches(JSXExpressionContainer, TemplateLiteral, ArrayExpression) > MemberExpression[property.name=/^(${PRIVATE_FIELDS})$/]`,
+  message: 'Display this field through useFormatter, which applies stealth mode.',
+};
+
 const iconBarrel = {
   name: 'lucide-react-native',
   allowTypeImports: true,
@@ -110,6 +117,7 @@ module.exports = defineConfig([
     files: ['app/**/*.tsx', 'components/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'components/ui/Text.tsx', 'components/ui/Overlay.tsx'],
     rules: {
+      'no-restricted-syntax': ['error', ...releaseSyntax, unmaskedField],
       'no-restricted-imports': [
         'error',
         {

@@ -6,7 +6,6 @@ import { registerRootComponent } from 'expo';
 import { Suspense, use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-
 import { applyScenario } from './applyScenario';
 import { createBrowserServices } from './browser';
 import { parseScenario } from './scenario';

@@ -1,7 +1,6 @@
 import { MAX_HOLDING_COUNT } from '@/constants/limits';
 import { z } from 'zod';
 
-
 import { FAKE_SPOT_MODES } from './fakeSpot';
 import { AUTH_MODES } from './standIns/authenticator';
 

@@ -18,20 +18,26 @@ const searchEntries = CATALOGUE.map((item) => ({
   tokens: tokenizeName([item.name, item.series, item.metal, item.form, item.country].join(' ')),
 }));
 
-/** A word matches by prefix, and a number only in full, so that "1" does not find "1/10". */
-function matchesToken(token: string, term: string): boolean {
-  return /^\d/.test(term) ? token === term : token.startsWith(term) || `${token}s` === term;
+function matchesPrefix(token: string, term: string): boolean {
+  return token.startsWith(term) || `${token}s` === term;
 }
 
-/** Returns the items that match every term of `query`, in catalogue order. */
+/**
+ * Returns the items that match every term of `query` by prefix, in catalogue order. If any of them
+ * has every typed number in full, only those are returned, so "1 oz" does not list "1/10 oz".
+ */
 export function searchCatalogue(query: string, metal: Metal | null = null): CatalogueItem[] {
   const terms = tokenizeName(query);
-  return searchEntries
+  const numberTerms = terms.filter((term) => /^\d/.test(term));
+  const matches = searchEntries
     .filter(({ item }) => metal === null || item.metal === metal)
     .filter(({ tokens }) =>
-      terms.every((term) => tokens.some((token) => matchesToken(token, term))),
-    )
-    .map(({ item }) => item);
+      terms.every((term) => tokens.some((token) => matchesPrefix(token, term))),
+    );
+  const exactMatches = matches.filter(({ tokens }) =>
+    numberTerms.every((term) => tokens.includes(term)),
+  );
+  return (exactMatches.length > 0 ? exactMatches : matches).map(({ item }) => item);
 }
 
 export function findCatalogueItem(id: string | undefined): CatalogueItem | undefined {

@@ -42,6 +42,6 @@ export const quantitySchema = z
   .min(1, 'Enter at least 1 piece.');
 
 export const labelSchema = z
-  .string()
+  .string('Enter a name.')
   .min(1, 'Enter a name.')
   .max(MAX_LABEL_LENGTH, 'Use 120 characters at most.');

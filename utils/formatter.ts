@@ -3,6 +3,7 @@ import { MASK, MISSING_VALUE } from '@/constants/placeholders';
 import type { DisplayUnit, WeightUnit } from '@/constants/units';
 import type { MinorUnits } from '@/types/primitives';
 
+import { NO_BREAK_SPACE } from './text';
 import { convertFromGrams, convertToMajorUnits } from './units';
 
 const MINUS_SIGN = '−';
@@ -163,12 +164,12 @@ export function createFormatter(options: FormatterOptions): Formatter {
     formatWeight: (grams, unit = options.displayUnit) =>
       formatPrivateValue(grams, (value) => {
         const weight = convertFromGrams(value, unit);
-        return `${formatDecimal(weight, getWeightDecimalCount(Math.abs(weight), unit))} ${unit}`;
+        return `${formatDecimal(weight, getWeightDecimalCount(Math.abs(weight), unit))}${NO_BREAK_SPACE}${unit}`;
       }),
     formatEnteredWeight: (weight, unit) =>
       formatPrivateValue(weight, (value) => {
         const maxDecimals = Math.max(5, getWeightDecimalCount(value, 'ozt'));
-        return `${getNumberFormat(locale, 0, maxDecimals).format(value)} ${unit}`;
+        return `${getNumberFormat(locale, 0, maxDecimals).format(value)}${NO_BREAK_SPACE}${unit}`;
       }),
     formatNumber: (number, decimalCount = 0) =>
       formatPrivateValue(number, (value) => formatDecimal(value, decimalCount)),

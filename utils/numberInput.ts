@@ -54,7 +54,11 @@ export function parseNumberInput(input: string, region: Region): ParseResult<num
 export function parseAmountInput(input: string, region: Region): ParseResult<MinorUnits> {
   const majorUnits = parseNumberInput(input, region);
   if (!majorUnits.ok) return majorUnits;
-  if (Number(majorUnits.value.toFixed(2)) !== majorUnits.value) {
+  // "1.250" is more likely a mistyped 1,250 than 1.25, so trailing zeros count as decimals.
+  if (
+    /^\d*[.,]\d{3,}$/.test(input.trim()) ||
+    Number(majorUnits.value.toFixed(2)) !== majorUnits.value
+  ) {
     return { ok: false, message: 'Use two decimal places at most.' };
   }
   return { ok: true, value: convertToMinorUnits(majorUnits.value) };

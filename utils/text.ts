@@ -1,3 +1,5 @@
+export const NO_BREAK_SPACE = '\u00A0';
+
 const collator = new Intl.Collator('en-GB', { sensitivity: 'base', numeric: true });
 
 export function compareText(first: string, second: string): number {
@@ -34,4 +36,9 @@ export function capitalizeText(text: string): string {
 /** Joins the `details` that are present with a middle dot. */
 export function joinDetails(details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
+}
+
+/** Prevents a line break inside a size such as "1 oz". */
+export function bindUnitsToNumbers(text: string): string {
+  return text.replace(/(\d) (oz|g|kg|ct)\b/g, `$1${NO_BREAK_SPACE}$2`);
 }

@@ -1,4 +1,3 @@
-
 import { FONT_FAMILIES } from '@/constants/theme';
 import type { DatePickerProps, HtmlViewProps, NativeViews } from '@/services/nativeViews';
 import type { ReactElement } from 'react';

@@ -1,4 +1,3 @@
-
 import { MAX_LABEL_LENGTH } from '@/constants/limits';
 import type { Ledger } from '@/types/ledger';
 import { randomLcg } from 'd3-random';

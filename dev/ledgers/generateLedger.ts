@@ -1,4 +1,3 @@
-
 import { CURRENCIES } from '@/constants/currencies';
 import { DISPOSAL_TYPES } from '@/constants/disposals';
 import { CATALOGUE } from '@/domain/catalogue';

@@ -1,4 +1,3 @@
-
 import { CURRENCIES } from '@/constants/currencies';
 import { mapMetals, METALS } from '@/constants/metals';
 import { calculateFineGrams } from '@/domain/fineWeight';

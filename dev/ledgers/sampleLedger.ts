@@ -3,7 +3,6 @@ import type { Ledger } from '@/types/ledger';
 import { randomLcg } from 'd3-random';
 import { subDays } from 'date-fns/subDays';
 
-
 import { buildLedgerWithHistory, generateDailyPrices } from './history';
 import { buildLotRecords } from './lots';
 import { SAMPLE_LOTS } from './sampleLots';

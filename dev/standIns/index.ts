@@ -1,4 +1,3 @@
-
 import appConfig from '@/app.json';
 import type { Services } from '@/services';
 import { systemClock, type ScreenPrivacy } from '@/services/system';

@@ -2,7 +2,6 @@ import type { DatePickerProps, HtmlViewProps, NativeViews } from '@/services/nat
 import type { ReactElement } from 'react';
 import { Text, TextInput } from 'react-native';
 
-
 function DatePicker({ value, onChange }: DatePickerProps): ReactElement {
   return <TextInput accessibilityLabel="Date picker" value={value} onChangeText={onChange} />;
 }

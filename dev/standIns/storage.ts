@@ -1,4 +1,3 @@
-
 import { BYTES_PER_MEGABYTE } from '@/constants/limits';
 import type { KeyValueStorage, RecoveryFile, SecureStorage } from '@/services/storage';
 import { sum } from 'd3-array';

@@ -50,7 +50,7 @@ header { height: ${TITLE_HEIGHT}pt; }
 .title { display: flex; justify-content: space-between; height: 52pt; border-bottom: 2pt solid ${COLORS.primary}; }
 .title svg { width: 36pt; height: 36pt; fill: ${COLORS.primary}; }
 h1 { font-size: 21pt; line-height: 27pt; letter-spacing: -0.4pt; }
-.summary { display: flex; justify-content: space-between; height: 64pt; margin-top: 10pt; padding: 9pt 11pt; background: ${COLORS.tinted}; white-space: nowrap; }
+.summary { display: flex; justify-content: space-between; height: 64pt; margin-top: 10pt; padding: 13pt 11pt 0; background: ${COLORS.tinted}; white-space: nowrap; }
 .summary b { display: block; font-size: 9.5pt; line-height: 14pt; }
 .summary .total { text-align: right; }
 .summary .total b { font-size: 13pt; line-height: 18pt; }
@@ -64,7 +64,7 @@ td:first-child, th:first-child { text-align: left; }
 th, .subtotal td { border-color: ${COLORS.primary}; }
 .grand-total td { border-bottom: 2pt solid ${COLORS.primary}; font-size: 9.5pt; }
 footer { position: absolute; left: ${MARGIN}pt; right: ${MARGIN}pt; bottom: ${MARGIN - 8}pt; display: flex; justify-content: space-between; }
-footer small:last-child { margin-left: 48pt; white-space: nowrap; }
+footer small:last-child { margin-left: 120pt; white-space: nowrap; }
 @media screen {
   section { margin: 28pt auto; box-shadow: 0 4pt 16pt rgba(0, 0, 0, 0.16); content-visibility: auto; }
 }`;

@@ -13,3 +13,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 64 }),
   };
 });
+
+// Where Buffer exists, @exodus/bytes assumes that TextDecoder is Node's. A phone has no Buffer and
+// only Expo's UTF-8 decoder, so the library is loaded under those conditions.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = nodeBuffer;

@@ -6,6 +6,7 @@ import type { Purity } from '../../forms/weightForm';
 import { convertHallmarkToFineness } from '../../hallmark';
 import type { Cell } from '../sheet';
 import { getUngroupedReading, parseNumberCell } from './number';
+import { findWeightUnit } from './weightUnit';
 
 export const KARAT_MARK = /\d\s*(k|kt|ct|[ck]arats?)\b/i;
 
@@ -25,10 +26,11 @@ export function parsePurityCell(cell: Cell, metal: Metal): Purity | undefined {
   const text = String(cell)
     .replace(/\/\s*1000|[()]/g, ' ')
     .trim();
-  const value = getUngroupedReading(parseNumberCell(text).readings);
+  const { readings, affix } = parseNumberCell(text);
+  const value = getUngroupedReading(readings);
   if (value === undefined)
     return metal === 'silver' && /sterling/i.test(text) ? { fineness: 0.925 } : undefined;
-  if (value <= 0) return undefined;
+  if (value <= 0 || findWeightUnit(affix)) return undefined;
   if (KARAT_MARK.test(text)) return convertKarat(value, metal);
   if (text.includes('%')) return convertPercentage(value);
   if (value <= 1) return { fineness: value };

@@ -24,7 +24,10 @@ function buildCataloguePiece(item: CatalogueItem): Piece {
 function findRowMetal(row: Row, name: string): Metal | undefined {
   const metalCell = readCell(row, 'metal');
   if (metalCell !== undefined)
-    return findMetal(String(metalCell)) ?? rejectCell(row, 'metal', "isn't one precious metal");
+    return (
+      findMetal(String(metalCell)) ??
+      rejectCell(row, 'metal', "isn't solid gold, silver, platinum or palladium")
+    );
   const purityText = String(readCell(row, 'purity') ?? '');
   if (KARAT_MARK.test(purityText) || readCell(row, 'karat') !== undefined) return 'gold';
   const weightHeader = getColumn(row, 'fineWeight')
@@ -56,7 +59,9 @@ function readPurity(row: Row, metal: Metal): Purity | undefined {
     if (cell !== undefined)
       return parsePurityCell(cell, metal) ?? rejectCell(row, field, `isn't a purity of ${metal}`);
   }
-  return parsePurityCell(readCell(row, 'metal') ?? '', metal);
+  // Any text after the first bracket lists the rest of the alloy.
+  const [composition] = String(readCell(row, 'metal') ?? '').split(')');
+  return parsePurityCell(composition, metal);
 }
 
 /** Returns weights whose product is `fine`, so that purity is never applied to it again. */

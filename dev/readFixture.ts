@@ -1,0 +1,7 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+/** For tests and scripts, which run in Node. */
+export function readFixture(name: string): Buffer {
+  return readFileSync(path.join(__dirname, 'fixtures', name));
+}
