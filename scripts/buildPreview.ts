@@ -1,0 +1,3 @@
+import { PREVIEW_DIRECTORY, runExpo } from './support/project';
+
+runExpo(['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY, 'dev']);
