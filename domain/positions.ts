@@ -1,4 +1,4 @@
-import { ascending, group } from 'd3-array';
+import { ascending, rollup } from 'd3-array';
 
 import type { Metal } from '@/constants/metals';
 import type { Disposal } from '@/types/disposal';
@@ -27,7 +27,9 @@ export interface Position {
 }
 
 export function countDisposedPieces(disposals: Disposal[]): number {
-  return disposals.reduce((pieceCount, disposal) => pieceCount + disposal.quantity, 0);
+  let pieceCount = 0;
+  for (const { quantity } of disposals) pieceCount += quantity;
+  return pieceCount;
 }
 
 /** Orders by date and then by id, so that each disposal's cost share is independent of storage order. */
@@ -49,8 +51,9 @@ export function buildPositions(
 ): Position[] {
   const purchasesByHoldingId = new Map<string, Purchase>();
   for (const purchase of records.purchases) purchasesByHoldingId.set(purchase.holdingId, purchase);
-  const disposalsByHoldingId = group(
-    sortDisposals(records.disposals),
+  const disposalsByHoldingId = rollup(
+    records.disposals,
+    sortDisposals,
     (disposal) => disposal.holdingId,
   );
 

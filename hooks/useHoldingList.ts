@@ -25,9 +25,13 @@ export function useHoldingList(filter: HoldingFilter, sort: HoldingSort): Positi
       ),
     [positions, metals, forms, locationKeys, status, isPremiumUnknown, sort],
   );
+  const isSearching = query !== '';
   const searchIndex = useMemo(
-    () => buildSearchIndex(sortedPositions, stealth),
-    [sortedPositions, stealth],
+    () => (isSearching ? buildSearchIndex(sortedPositions, stealth) : null),
+    [isSearching, sortedPositions, stealth],
   );
-  return useMemo(() => searchPositions(searchIndex, query), [searchIndex, query]);
+  return useMemo(
+    () => (searchIndex ? searchPositions(searchIndex, query) : sortedPositions),
+    [searchIndex, query, sortedPositions],
+  );
 }

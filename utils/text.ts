@@ -42,3 +42,9 @@ export function joinDetails(details: (string | false | null | undefined)[]): str
 export function bindUnitsToNumbers(text: string): string {
   return text.replace(/(\d) (oz|g|kg|ct)\b/g, `$1${NO_BREAK_SPACE}$2`);
 }
+
+/** Encodes only the non-ASCII characters, because `text` can be megabytes long. */
+export function countUtf8Bytes(text: string): number {
+  const nonAsciiText = text.replace(/[ -~]+/g, '');
+  return text.length - nonAsciiText.length + new TextEncoder().encode(nonAsciiText).length;
+}

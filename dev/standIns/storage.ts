@@ -1,36 +1,33 @@
 import { BYTES_PER_MEGABYTE } from '@/constants/limits';
 import type { KeyValueStorage, RecoveryFile, SecureStorage } from '@/services/storage';
+import { countUtf8Bytes } from '@/utils/text';
 import { sum } from 'd3-array';
 
 const MAX_READABLE_VALUE_BYTES = 2 * BYTES_PER_MEGABYTE;
 const MAX_DATABASE_BYTES = 64 * BYTES_PER_MEGABYTE;
 
-/** Stores UTF-8 within Android's limits: an oversized value is written, then cannot be read. */
+/** Has Android's limits: an oversized value is written, and then cannot be read. */
 export function createMemoryStorage(): KeyValueStorage {
-  const bytesByKey = new Map<string, Uint8Array>();
+  const entriesByKey = new Map<string, { value: string; byteCount: number }>();
   return {
     async getItem(key) {
-      const bytes = bytesByKey.get(key);
-      if (!bytes) return null;
-      if (bytes.length > MAX_READABLE_VALUE_BYTES) {
-        throw new Error(
-          `value of key ${key} has ${bytes.length} bytes and exceeds the CursorWindow`,
-        );
+      const entry = entriesByKey.get(key);
+      if (entry && entry.byteCount > MAX_READABLE_VALUE_BYTES) {
+        throw new Error(`byteCount ${entry.byteCount} of key ${key} exceeds the CursorWindow`);
       }
-      return new TextDecoder().decode(bytes);
+      return entry?.value ?? null;
     },
     async setItem(key, value) {
-      const bytes = new TextEncoder().encode(value);
-      const storedByteCount = sum(bytesByKey.values(), ({ length }) => length);
-      if (storedByteCount + bytes.length > MAX_DATABASE_BYTES) {
-        throw new Error(
-          `value of key ${key} exceeds the database limit of ${MAX_DATABASE_BYTES} bytes`,
-        );
+      const entry = { value, byteCount: countUtf8Bytes(value) };
+      if (
+        sum([...entriesByKey.values(), entry], ({ byteCount }) => byteCount) > MAX_DATABASE_BYTES
+      ) {
+        throw new Error(`key ${key} exceeds the database limit of ${MAX_DATABASE_BYTES} bytes`);
       }
-      bytesByKey.set(key, bytes);
+      entriesByKey.set(key, entry);
     },
-    getAllKeys: async () => [...bytesByKey.keys()],
-    removeItems: async (keys) => keys.forEach((key) => bytesByKey.delete(key)),
+    getAllKeys: async () => [...entriesByKey.keys()],
+    removeItems: async (keys) => keys.forEach((key) => entriesByKey.delete(key)),
   };
 }
 

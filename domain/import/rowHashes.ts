@@ -1,10 +1,10 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import MurmurHash3 from 'imurmurhash';
 
 import type { SheetRow } from './sheet';
 import type { Table } from './table';
 
-const HASH_BYTE_COUNT = 8;
+/** Two seeds give 64 bits, which keeps the rows of a full ledger distinct. */
+const HASH_SEEDS = [1, 2];
 
 /**
  * Returns a function that gives each row of `table`, taken in order, its `importHash`. Identical rows
@@ -16,8 +16,9 @@ export function createRowHasher({ format, defaultMapping }: Table): (row: SheetR
   const occurrenceCounts = new Map<string, number>();
   return ({ cells }) => {
     const identifyingCells = format ? mappedIndexes.map((index) => cells[index]) : cells;
-    const digest = bytesToHex(
-      sha256(utf8ToBytes(identifyingCells.join('\t').trim())).subarray(0, HASH_BYTE_COUNT),
+    const text = identifyingCells.join('\t').trim();
+    const digest = HASH_SEEDS.map((seed) => new MurmurHash3(text, seed).result().toString(16)).join(
+      '-',
     );
     const occurrenceCount = (occurrenceCounts.get(digest) ?? 0) + 1;
     occurrenceCounts.set(digest, occurrenceCount);

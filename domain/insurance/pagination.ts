@@ -3,7 +3,7 @@ import { sum } from 'd3-array';
 import { CONTENT_HEIGHT, LINE_HEIGHT, ROW_PADDING } from './styles';
 import { getRowHeight, type TableRow } from './tableRows';
 
-export const TABLE_HEADER_HEIGHT = LINE_HEIGHT + ROW_PADDING;
+const TABLE_HEADER_HEIGHT = LINE_HEIGHT + ROW_PADDING;
 
 /** A heading stays with the row after it, and a total with the row before it. */
 function groupInseparableRows(rows: TableRow[]): TableRow[][] {

@@ -7,7 +7,7 @@ import { formatDate, formatFullTimestamp } from '@/utils/dates';
 import type { Formatter } from '@/utils/formatter';
 import { joinDetails } from '@/utils/text';
 
-import { paginateRows, TABLE_HEADER_HEIGHT } from './pagination';
+import { paginateRows } from './pagination';
 import type { Schedule } from './schedule';
 import {
   COLUMNS,
@@ -72,11 +72,13 @@ function buildOwnerLines({ ownerName, policyNumber }: Schedule, formatter: Forma
   ].flatMap((text) => wrapText(text ?? '', TEXT_WIDTHS.page));
 }
 
-/** Only the first column holds text that the user wrote. */
-function renderRow(row: TableRow): string {
-  const titleHtml = row.titleLines.map(escapeHtml).join('<br>');
-  const detailsHtml = row.detailLines.map((line) => `<small>${escapeHtml(line)}</small>`).join('');
-  return `<tr class="${row.type}" style="height:${getRowHeight(row)}pt"><td>${titleHtml}${detailsHtml}</td><td>${row.figures.join('</td><td>')}</td></tr>`;
+/** `figures` hold no text that the user wrote, so they need no escaping. */
+function renderRow({ type, titleLines, detailLines, figures }: TableRow): string {
+  const titleHtml = titleLines.map(escapeHtml).join('<br>');
+  const detailsHtml = detailLines.map(
+    (line) => `<tr><td colspan="${COLUMNS.length}"><small>${escapeHtml(line)}</small></td></tr>`,
+  );
+  return `<tbody class="${type}"><tr><td>${titleHtml}</td><td>${figures.join('</td><td>')}</td></tr>${detailsHtml.join('')}</tbody>`;
 }
 
 /** Returns the document that is both previewed and printed. WebKit repeats no table header, so each page has its own table. */
@@ -94,7 +96,7 @@ export function renderSchedule(
   );
   const pagesHtml = pages.map(
     (rows, index) => `<section>${index === 0 ? introductionHtml : ''}
-<table><tr style="height:${TABLE_HEADER_HEIGHT}pt">${HEADER_CELLS_HTML}</tr>${rows.map(renderRow).join('')}</table>
+<table><thead><tr>${HEADER_CELLS_HTML}</tr></thead>${rows.map(renderRow).join('')}</table>
 <footer><small>${DISCLAIMER}</small><small>Page ${index + 1} of ${pages.length}</small></footer></section>`,
   );
   return {

@@ -10,8 +10,12 @@ const PAGE_HEIGHT = A4_PAGE_POINTS.height - 12;
 const FOOTER_HEIGHT = 28;
 const CONTENT_WIDTH = A4_PAGE_POINTS.width - 2 * MARGIN;
 
-export const LINE_HEIGHT = 11;
-export const ROW_PADDING = 9;
+// These three are whole CSS pixels, so that no engine rounds a row's height.
+const CELL_PADDING = 3.75;
+const BORDER_WIDTH = 0.75;
+export const LINE_HEIGHT = 11.25;
+
+export const ROW_PADDING = 2 * CELL_PADDING + BORDER_WIDTH;
 export const TITLE_HEIGHT = 136;
 export const CONTENT_HEIGHT = PAGE_HEIGHT - 2 * MARGIN - FOOTER_HEIGHT;
 
@@ -57,12 +61,14 @@ h1 { font-size: 21pt; line-height: 27pt; letter-spacing: -0.4pt; }
 small { display: block; font-size: 7.5pt; color: ${COLORS.muted}; }
 p, td, th { white-space: nowrap; }
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
-td, th { text-align: right; border-bottom: 0.75pt solid ${COLORS.border}; }
+td, th { text-align: right; vertical-align: top; border: 0 solid ${COLORS.border}; }
+tr:first-child > * { padding-top: ${CELL_PADDING}pt; }
+tr:last-child > * { padding-bottom: ${CELL_PADDING}pt; border-bottom-width: ${BORDER_WIDTH}pt; }
 td:first-child, th:first-child { text-align: left; }
 .heading, .subtotal, .grand-total { font-weight: bold; }
 .heading { color: ${COLORS.link}; text-transform: uppercase; letter-spacing: 0.6pt; }
 th, .subtotal td { border-color: ${COLORS.primary}; }
-.grand-total td { border-bottom: 2pt solid ${COLORS.primary}; font-size: 9.5pt; }
+.grand-total td { border-color: ${COLORS.primary}; background: ${COLORS.tinted}; font-size: 9.5pt; }
 footer { position: absolute; left: ${MARGIN}pt; right: ${MARGIN}pt; bottom: ${MARGIN - 8}pt; display: flex; justify-content: space-between; }
 footer small:last-child { margin-left: 120pt; white-space: nowrap; }
 @media screen {

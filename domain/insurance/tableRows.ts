@@ -11,8 +11,9 @@ import { wrapText } from './wrapText';
 
 export interface TableRow {
   type: 'heading' | 'piece' | 'subtotal' | 'grand-total';
-  /** The first column holds `titleLines` above `detailLines`. */
+  /** The text of the first column. */
   titleLines: string[];
+  /** Small text that spans every column, under the title. */
   detailLines: string[];
   /** The text of the other columns. */
   figures: string[];
@@ -51,7 +52,7 @@ function buildPieceRow(
   return {
     type: 'piece',
     titleLines: wrapText(holding.name, TEXT_WIDTHS.pieceColumn),
-    detailLines: wrapText(details, TEXT_WIDTHS.pieceColumn),
+    detailLines: wrapText(details, TEXT_WIDTHS.page),
     figures: [
       String(holding.year ?? ''),
       formatter.formatNumber(position.heldQuantity),

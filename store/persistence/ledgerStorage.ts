@@ -5,6 +5,7 @@ import { parseLedger } from '@/domain/ledgerValidation';
 import type { KeyValueStorage } from '@/services/storage';
 import type { CollectionName, Ledger } from '@/types/ledger';
 import { UserFacingError } from '@/utils/errors';
+import { countUtf8Bytes } from '@/utils/text';
 
 import { splitIntoChunks } from './chunks';
 import {
@@ -91,7 +92,7 @@ export async function writeStoredLedger(
     const entry = {
       revision,
       chunkCount: chunks.length,
-      byteCount: new TextEncoder().encode(json).length,
+      byteCount: countUtf8Bytes(json),
     };
     collections[name] = entry;
     getChunkKeys(name, entry).forEach((key, index) => chunksByKey.set(key, chunks[index]));

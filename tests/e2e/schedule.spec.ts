@@ -26,7 +26,7 @@ const LEDGERS_BY_NAME = {
   ...Object.fromEntries(
     [1, 31, 500].map((holdingCount) => [
       `${holdingCount} holdings`,
-      generateLedger({ holdingCount, seed: 2, now: TEST_NOW, dayCount: 30 }),
+      { ...generateLedger({ holdingCount, seed: 2, now: TEST_NOW, dayCount: 30 }), disposals: [] },
     ]),
   ),
   'nine-digit totals': buildExtremeLedger(TEST_NOW),
