@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo } from 'react';
 import type { FieldValues, Resolver } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -11,13 +12,17 @@ import { useServices } from './useServices';
 export function useFormRules(): FormContext {
   const { region } = useServices();
   const { snapshots, settings } = useLedger();
-  return {
-    region,
-    today: useToday(),
-    displayCurrency: settings.currency,
-    snapshots,
-    isStealth: settings.stealth,
-  };
+  const today = useToday();
+  return useMemo(
+    () => ({
+      region,
+      today,
+      displayCurrency: settings.currency,
+      snapshots,
+      isStealth: settings.stealth,
+    }),
+    [region, today, settings, snapshots],
+  );
 }
 
 /** Returns a resolver for a form whose schema depends on its current values. */

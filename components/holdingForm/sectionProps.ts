@@ -2,10 +2,13 @@ import type { HoldingFormContext, HoldingPreview } from '@/domain/forms/holdingF
 import type { HoldingValues } from '@/domain/forms/holdingFormValues';
 import type { HoldingFormApi } from '@/hooks/useHoldingForm';
 
-/** The props of each section of the holding form. */
-export interface HoldingSectionProps {
+export interface HoldingFormBinding {
   form: HoldingFormApi;
+  context: HoldingFormContext;
+}
+
+/** The props of each section of the holding form. */
+export interface HoldingSectionProps extends HoldingFormBinding {
   values: HoldingValues;
   preview: HoldingPreview;
-  context: HoldingFormContext;
 }

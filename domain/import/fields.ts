@@ -59,14 +59,14 @@ export const MAPPABLE_FIELDS = {
     headers:
       'spot at purchase, spot price at purchase, spot on the day, purchase spot, spot price, spot',
   },
-  status: { label: 'Status', headers: 'status, sold, disposed, disposal type' },
+  status: { label: 'Status', headers: 'status, sold, disposed, disposal type, disposition type' },
   saleDate: {
     label: 'Sale date',
-    headers: 'sale date, date sold, sold date, sold on, disposal date',
+    headers: 'sale date, date sold, sold date, sold on, disposal date, disposition date',
   },
   proceeds: {
     label: 'Proceeds',
-    headers: 'proceeds, sale proceeds, sale price, sold for, sold price',
+    headers: 'proceeds, sale proceeds, sale price, sold for, sold price, disposition amount',
   },
 };
 

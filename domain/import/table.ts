@@ -7,6 +7,7 @@ import { describeColumn, mapColumns, type Column } from './columns';
 import type { Field, Mapping } from './fields';
 import { findKnownFormat, getHeaderIndex, type KnownFormat } from './formats';
 import type { Cell, Sheet, SheetRow } from './sheet';
+import { HOLDING_HEADERS } from '../export/holdingsCsv';
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
@@ -68,9 +69,11 @@ function buildTable({ name, rows }: Sheet): Table {
     rows[0];
   const headers = getHeaders(headerRow.cells);
   const format = findKnownFormat(headers);
+  // A row with a Cupel id is a holding, even if its name is "Total".
+  const idColumnIndex = getHeaderIndex(headers, HOLDING_HEADERS.holdingId);
   const dataRows = rows
     .slice(rows.indexOf(headerRow) + 1)
-    .filter((row) => format || !isAnnotationRow(row, headers));
+    .filter((row) => row.cells[idColumnIndex] || !isAnnotationRow(row, headers));
   return {
     name,
     rows: dataRows,

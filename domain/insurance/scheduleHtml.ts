@@ -17,7 +17,7 @@ import {
   TEXT_WIDTHS,
   TITLE_HEIGHT,
 } from './styles';
-import { buildTableRows, getRowHeight, type TableRow } from './tableRows';
+import { buildTableRows, type TableRow } from './tableRows';
 import { wrapText } from './wrapText';
 
 const TITLE = 'Schedule of precious metals';
