@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createEmptyLedger } from '@/domain/ledgerUpdates';
+import { createEmptyLedger, updateSettings } from '@/domain/ledgerUpdates';
 import { assertValidUpdate } from '@/domain/ledgerValidation';
 import { syncSnapshotTotals } from '@/domain/snapshotRecording';
 import type { Services } from '@/services';
@@ -48,7 +48,10 @@ export function createLedgerStore({
     async function readLedger(): Promise<void> {
       const result = await openLedger(storage, recoveryFile);
       stored = result.stored;
-      set({ isLoaded: true, loadFailure: result.failure, ledger: stored?.ledger ?? get().ledger });
+      // The recovery screen follows the stealth setting of the copy that it describes.
+      const { stealth } = (result.failure?.recoveryCopy ?? get()).ledger.settings;
+      const ledger = stored?.ledger ?? updateSettings(get().ledger, { stealth });
+      set({ isLoaded: true, loadFailure: result.failure, ledger });
     }
 
     async function saveLedger(nextLedger: Ledger): Promise<void> {

@@ -108,9 +108,10 @@ export function startStores(stores: Stores, services: StoreServices): Unsubscrib
     watchTime(stores, services),
     // Timers stop in the background, where the process can also be killed.
     watchInputs(stores, () => [isActive(stores)], stores.ledger.getState().flushRecoveryCopy),
+    // A search can name a dealer, so it does not outlast its ledger or a change of stealth mode.
     watchInputs(
       stores,
-      () => [stores.ledger.getState().generation],
+      () => [stores.ledger.getState().generation, stores.ledger.getState().ledger.settings.stealth],
       () => stores.navigation.setState(stores.navigation.getInitialState()),
     ),
   ];

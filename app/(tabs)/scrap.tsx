@@ -12,6 +12,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { MASK } from '@/constants/placeholders';
 import { RevealContext } from '@/hooks/useFormatter';
 import { useSettings } from '@/hooks/useLedger';
+import { useCloseOnLock } from '@/hooks/useLock';
 import { useScrapCalculator } from '@/hooks/useScrapCalculator';
 
 export default function ScrapRoute(): ReactElement {
@@ -19,6 +20,7 @@ export default function ScrapRoute(): ReactElement {
   const { stealth } = useSettings();
   const [isRevealed, setIsRevealed] = useState(false);
   useFocusEffect(useCallback(() => () => setIsRevealed(false), []));
+  useCloseOnLock(() => setIsRevealed(false));
 
   return (
     <Screen isRoot>

@@ -7,9 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { Columns } from '@/components/ui/Columns';
 import { Note } from '@/components/ui/Note';
 import { Text } from '@/components/ui/Text';
+import { updateSettings } from '@/domain/ledgerUpdates';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLock } from '@/hooks/useLock';
 import { useStores } from '@/hooks/useStores';
 import type { Ledger } from '@/types/ledger';
 import { formatFullTimestamp } from '@/utils/dates';
@@ -38,11 +40,15 @@ export function RestoreReview({
   onCancel,
 }: RestoreReviewProps): ReactElement {
   const { ledger, loadFailure, replaceLedger } = useStore(useStores().ledger);
+  const { verifyOwner } = useLock();
   const { showSuccess } = useFeedback();
   const { lastBackupAt } = backupLedger.settings;
 
   const [restoreLedger, isRestoring] = useAsyncAction(async () => {
-    await replaceLedger(backupLedger);
+    if (!(await verifyOwner('Replace your ledger'))) return;
+    // A restore never reveals figures that are hidden now.
+    const stealth = ledger.settings.stealth || backupLedger.settings.stealth;
+    await replaceLedger(updateSettings(backupLedger, { stealth }));
     showSuccess('Backup restored');
     onRestored?.();
   }, "Couldn't restore. Check that this phone has free space, then try again.");

@@ -51,6 +51,7 @@ function ValuationDateField({
   return (
     <DateField
       label="Valuation date"
+      isInSheet
       value={options.pastDate ?? today}
       onChange={selectDate}
       error={error}

@@ -21,6 +21,13 @@ export function PrivacyLayer(): ReactElement | null {
     screenPrivacy.setPreviewHidden(isPreviewHidden).catch(() => undefined);
   }, [screenPrivacy, isPreviewHidden, lock.visibility]);
 
+  // Android can recreate its window and remount the app. The next request reaches the new window
+  // only after this release.
+  useEffect(
+    () => () => void screenPrivacy.setPreviewHidden(false).catch(() => undefined),
+    [screenPrivacy],
+  );
+
   const isCovered = isPreviewHidden && lock.visibility !== 'active';
   if (!lock.isLocked && !isCovered) return null;
 

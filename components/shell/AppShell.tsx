@@ -41,7 +41,8 @@ export function AppShell(): ReactElement | null {
       <Concealable isConcealed={isLocked}>
         <Concealable isConcealed={loadFailure !== null}>
           <ThemeProvider value={navigationTheme}>
-            <Stack screenOptions={{ headerShown: false }} />
+            {/* A full-screen back gesture would take a drag that scrubs a chart. */}
+            <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
           </ThemeProvider>
         </Concealable>
         {loadFailure && <RecoveryScreen failure={loadFailure} />}

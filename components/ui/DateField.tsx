@@ -18,6 +18,8 @@ interface DateFieldProps extends FieldProps {
   /** Null is displayed as "Unknown". */
   value: CalendarDate | null;
   onChange: (date: CalendarDate) => void;
+  /** Opens an inline picker under the field. iOS cannot dismiss two stacked sheets at once. */
+  isInSheet?: boolean;
 }
 
 function DatePrompt({
@@ -25,6 +27,7 @@ function DatePrompt({
   value,
   onChange,
   onClose,
+  isInSheet,
 }: DateFieldProps & { onClose: () => void }): ReactElement {
   const { DatePicker, datePickerPresentation } = useServices().nativeViews;
   const today = useToday();
@@ -44,15 +47,20 @@ function DatePrompt({
 
   if (datePickerPresentation === 'dialog')
     return <DatePicker {...pickerProps} onChange={submitDate} />;
-  return (
-    <Sheet
-      title={label}
-      onClose={onClose}
-      footer={<Button label="Use this date" onPress={() => submitDate(draftDate)} />}
-    >
+
+  const picker = (
+    <>
       <View className="items-center">
         <DatePicker {...pickerProps} onChange={setDraftDate} />
       </View>
+      <Button label="Use this date" onPress={() => submitDate(draftDate)} />
+    </>
+  );
+  return isInSheet ? (
+    picker
+  ) : (
+    <Sheet title={label} onClose={onClose}>
+      {picker}
     </Sheet>
   );
 }

@@ -19,6 +19,8 @@ import {
 export const BACKUP_COST: ScryptCost = { logN: 15, r: 8, p: 3 };
 
 const KEY_LENGTH = 32;
+/** Each yield waits for the next frame, so scrypt's default of 10 ms would nearly double its duration. */
+const YIELD_INTERVAL_MS = 80;
 
 /** `onProgress` receives a fraction from 0 to 1, and cancels the derivation by throwing. */
 export function deriveBackupKey(
@@ -32,6 +34,7 @@ export function deriveBackupKey(
     r: cost.r,
     p: cost.p,
     dkLen: KEY_LENGTH,
+    asyncTick: YIELD_INTERVAL_MS,
     onProgress,
   });
 }

@@ -12,7 +12,7 @@ jest.mock('expo-file-system', () => jest.requireActual('@/tests/support/fileSyst
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({
   printAsync: jest.fn(),
-  printToFileAsync: jest.fn(async () => ({ uri: 'cache/Print/1.pdf' })),
+  printToFileAsync: jest.fn(async () => ({ base64: 'pdf' })),
 }));
 jest.mock('expo-sharing', () => ({}));
 
@@ -62,7 +62,6 @@ describe('deviceFiles', () => {
 
 describe('devicePrinter', () => {
   beforeEach(async () => {
-    contentsByUri.set('cache/Print/1.pdf', 'pdf');
     await devicePrinter.createPdf('<p>', 'schedule.pdf');
   });
 
@@ -72,7 +71,7 @@ describe('devicePrinter', () => {
     );
   });
 
-  it('moves the PDF to its export name', () => {
+  it('writes the PDF under its export name', () => {
     expect(contentsByUri.get('cache/Exports/schedule.pdf')).toBe('pdf');
   });
 

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { ExportType, Files } from '../files';
 
@@ -14,25 +15,31 @@ const SHARING_OPTIONS: Record<ExportType, SharingOptions> = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
 };
 
-/** Returns the path of `fileName` in the export directory, creating the directory if needed. */
-export function prepareExportFile(fileName: string): File {
+/** Creates an empty `fileName` in the export directory, replacing any such file. */
+export function createExportFile(fileName: string): File {
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create({ idempotent: true });
-  return new File(directory, fileName);
+  const file = new File(directory, fileName);
+  file.create({ overwrite: true });
+  return file;
 }
 
 export const deviceFiles: Files = {
   async pickFile() {
     // The picker filters by MIME type only, and a backup has none of its own.
-    const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // Android reads the provider's URI directly, so an oversized file is never copied.
+    const result = await getDocumentAsync({
+      type: '*/*',
+      copyToCacheDirectory: Platform.OS === 'ios',
+    });
     if (result.canceled) return null;
-    const [{ name, uri }] = result.assets;
+    const [{ name, uri, size }] = result.assets;
     const file = new File(uri);
-    return { name, byteCount: file.size, readBytes: () => file.bytes() };
+    return { name, byteCount: size ?? file.size, readBytes: () => file.bytes() };
   },
   async writeExport(fileName, bytes) {
-    const file = prepareExportFile(fileName);
-    file.create({ overwrite: true });
+    const file = createExportFile(fileName);
+
     file.write(bytes);
     return file.uri;
   },

@@ -1,5 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -7,24 +7,39 @@ import { getCalendarDate, parseCalendarDate } from '@/utils/dates';
 
 import type { DatePickerProps, HtmlViewProps, NativeViews } from '../nativeViews';
 
-function DatePicker({
+function IosDatePicker({
   value,
   maximumDate,
   accentColor,
   onChange,
-  onDismiss,
 }: DatePickerProps): ReactElement {
   return (
     <DateTimePicker
       mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
+      display="inline"
       value={parseCalendarDate(value)}
       maximumDate={parseCalendarDate(maximumDate)}
       accentColor={accentColor}
       onValueChange={(_event, date) => onChange(getCalendarDate(date))}
-      onDismiss={onDismiss}
     />
   );
+}
+
+/** Uses the imperative API, because the component resets the dialog's selection on every render. */
+function AndroidDatePicker({ value, maximumDate, onChange, onDismiss }: DatePickerProps): null {
+  const handleChange = useEffectEvent(onChange);
+  const handleDismiss = useEffectEvent(onDismiss);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: parseCalendarDate(value),
+      maximumDate: parseCalendarDate(maximumDate),
+      onValueChange: (_event, date) => handleChange(getCalendarDate(date)),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, [value, maximumDate]);
+  return null;
 }
 
 function HtmlView({ html, accessibilityLabel }: HtmlViewProps): ReactElement {
@@ -46,6 +61,6 @@ function HtmlView({ html, accessibilityLabel }: HtmlViewProps): ReactElement {
 
 export const deviceNativeViews: NativeViews = {
   datePickerPresentation: Platform.OS === 'ios' ? 'inline' : 'dialog',
-  DatePicker,
+  DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
   HtmlView,
 };

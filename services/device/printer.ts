@@ -1,10 +1,9 @@
-import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
 import { A4_PAGE_POINTS } from '@/constants/paper';
 
 import type { Printer } from '../printer';
-import { prepareExportFile } from './files';
+import { createExportFile } from './files';
 
 /** iOS rejects with this code when the user closes the print dialog. */
 function isCancellation(error: unknown): boolean {
@@ -13,15 +12,18 @@ function isCancellation(error: unknown): boolean {
 
 export const devicePrinter: Printer = {
   async createPdf(html, fileName) {
-    const { uri } = await printToFileAsync({
+    // The PDF is taken as base64 because Expo Go denies access to the directory that it is written in.
+    const { base64 } = await printToFileAsync({
       html,
+      base64: true,
       ...A4_PAGE_POINTS,
       margins: { top: 0, right: 0, bottom: 0, left: 0 },
       // Rows have a fixed height, so Android's text size setting must not apply.
       textZoom: 100,
     });
-    const file = prepareExportFile(fileName);
-    await new File(uri).move(file, { overwrite: true });
+    if (!base64) throw new Error(`printToFileAsync returned no base64 for fileName ${fileName}`);
+    const file = createExportFile(fileName);
+    file.write(base64, { encoding: 'base64' });
     return file.uri;
   },
   async printPdf(uri) {

@@ -9,8 +9,8 @@ import { advanceTime, getStoredLedger, pressControls, renderApp } from '../suppo
 const ledger = { holdings: [buildHolding()] };
 
 describe('the recovery screen', () => {
-  async function restartAfterStorageReset() {
-    const services = await renderApp({ ledger });
+  async function restartAfterStorageReset(stealth = false) {
+    const services = await renderApp({ ledger: { ...ledger, settings: { stealth } } });
     await advanceTime(3000);
     screen.unmount();
     await services.storage.removeItems(await services.storage.getAllKeys());
@@ -21,6 +21,12 @@ describe('the recovery screen', () => {
     await restartAfterStorageReset();
 
     expect(screen.getByText('Your ledger needs recovering')).toBeOnTheScreen();
+  });
+
+  it('masks the holding count of a stealth ledger', async () => {
+    await restartAfterStorageReset(true);
+
+    expect(screen.getByText(/^•••• holdings/)).toBeOnTheScreen();
   });
 
   it('restores the ledger from the recovery file', async () => {

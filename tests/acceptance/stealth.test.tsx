@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 
 import { buildDisposal, buildHolding, buildPurchase, buildSnapshot } from '@/dev/builders';
 
-import { emitAppState, pressControls, renderApp } from '../support/renderApp';
+import { emitAppState, fillFields, pressControls, renderApp } from '../support/renderApp';
 
 const records = {
   holdings: [
@@ -111,6 +111,24 @@ describe('acceptance check 8: stealth mode', () => {
     await renderApp({ url, ledger: records });
 
     expect(findPrivateTexts()).not.toEqual([]);
+  });
+
+  it('clears a search for a dealer', async () => {
+    await renderApp({ url: '/holdings', ledger: records });
+    await fillFields({ 'Search holdings': 'Secret dealer' });
+
+    await pressControls('Portfolio', 'Hide values', 'Holdings');
+
+    expect(findPrivateTexts()).toEqual([]);
+  });
+
+  it('hides the scrap calculator again after a re-lock', async () => {
+    await renderInStealth('/scrap');
+    await pressControls('Show');
+
+    await emitAppState('background', 'active');
+
+    expect(screen.getByText('Stealth mode is on')).toBeOnTheScreen();
   });
 
   it('masks a subtotal after a tap on the pill', async () => {
