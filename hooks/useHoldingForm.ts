@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldPath, type UseFormReturn } from 'react-hook-form';
 
 import {
   createHoldingFormSchema,
@@ -20,21 +20,34 @@ import { useStores } from './useStores';
 
 export type HoldingFormApi = UseFormReturn<HoldingValues, unknown, HoldingFormOutput>;
 
-/** A typed spot price belongs to one date, metal and currency, so a change to any of them clears it. */
-function useTypedSpotReset({ subscribe, getValues, setValue }: HoldingFormApi): void {
-  useEffect(() => {
-    function getSpotKey(): string {
-      return getValues(['metal', 'purchase.date', 'purchase.currency']).join();
-    }
+/** A typed value belongs to the fields that it was typed for, so a change to any of them clears it. */
+const DEPENDENT_FIELDS: { name: FieldPath<HoldingValues>; sources: FieldPath<HoldingValues>[] }[] =
+  [
+    { name: 'purchase.spot', sources: ['metal', 'purchase.date', 'purchase.currency'] },
+    {
+      name: 'purchase.convertedCost',
+      sources: [
+        'purchase.currency',
+        'purchase.price',
+        'purchase.priceBasis',
+        'purchase.postage',
+        'purchase.vat',
+      ],
+    },
+  ];
 
-    let previousKey = getSpotKey();
+function useDependentFieldReset({ subscribe, getValues, setValue }: HoldingFormApi): void {
+  useEffect(() => {
+    const sourceKeys = DEPENDENT_FIELDS.map(({ sources }) => getValues(sources).join());
     return subscribe({
       formState: { values: true },
-      callback: () => {
-        if (getSpotKey() === previousKey) return;
-        previousKey = getSpotKey();
-        setValue('purchase.spot', '');
-      },
+      callback: () =>
+        DEPENDENT_FIELDS.forEach(({ name, sources }, index) => {
+          const sourceKey = getValues(sources).join();
+          if (sourceKey === sourceKeys[index]) return;
+          sourceKeys[index] = sourceKey;
+          setValue(name, '');
+        }),
     });
   }, [subscribe, getValues, setValue]);
 }
@@ -55,7 +68,7 @@ export function useHoldingForm(
     mode: 'onTouched',
   });
   const markSaved = useDiscardGuard(form.formState.isDirty, navigateToHoldings);
-  useTypedSpotReset(form);
+  useDependentFieldReset(form);
 
   async function saveHolding(output: HoldingFormOutput): Promise<void> {
     const updatedAt = clock.getNow().toISOString();

@@ -14,7 +14,7 @@ import { useStores } from './useStores';
 /** A table with the user's choices about how to read it. */
 export interface ImportDraft {
   table: Table;
-  mapping: Mapping;
+  mapping?: Mapping;
   answers: Answers;
 }
 
@@ -33,7 +33,7 @@ export interface ImportFlow {
 }
 
 export function createDraft(table: Table): ImportDraft {
-  return { table, mapping: table.defaultMapping, answers: {} };
+  return { table, answers: {} };
 }
 
 export function useImport(): ImportFlow {

@@ -56,7 +56,6 @@ runScript(async () => {
 
   const answers = Object.fromEntries(values.answer.map((answer) => answer.split(/=(?=[^=]*$)/)));
   const proposal = await proposeImport(table, {
-    mapping: table.defaultMapping,
     answers,
     ledger: createEmptyLedger(null),
     now: new Date(),

@@ -56,7 +56,7 @@ export function DisposalForm({ position, storedDisposalId }: DisposalFormProps):
   } = useDisposalForm(context);
   const values = useWatch({ control }) as DisposalValues;
   const preview = previewDisposal(values, context);
-  const { currency } = values;
+  const { currency } = preview ?? values;
   const isCostUnknown = preview?.costBasis === null;
 
   return (

@@ -19,10 +19,10 @@ const FIELD_OPTIONS = [
   ...MAPPABLE_FIELD_NAMES.map((value) => ({ value, label: MAPPABLE_FIELDS[value].label })),
 ];
 
-export function ColumnsStep({ flow, draft }: ImportStepProps): ReactElement {
+export function ColumnsStep({ flow, draft, proposal }: ImportStepProps): ReactElement {
   const { columns, rows } = draft.table;
   const formatter = useFormatter();
-  const [mapping, setMapping] = useState(draft.mapping);
+  const [mapping, setMapping] = useState(proposal.mapping);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const titles = columns.map(({ header }, index) => header || `Column ${index + 1}`);
 

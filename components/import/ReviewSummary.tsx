@@ -16,7 +16,7 @@ import { formatList, joinDetails } from '@/utils/text';
 import type { ImportStepProps } from './stepProps';
 
 export function ReviewSummary({
-  draft: { table, mapping },
+  draft: { table },
   proposal,
   positions,
 }: Omit<ImportStepProps, 'flow'> & { positions: Position[] }): ReactElement {
@@ -26,7 +26,7 @@ export function ReviewSummary({
   const formatNotice = firstPurchase && table.format?.getNotice?.(firstPurchase.currency);
   const skippedCount = proposal.skippedRows.length;
   const unreadHeaders = table.columns
-    .filter(({ header }, index) => header && !Object.values(mapping).includes(index))
+    .filter(({ header }, index) => header && !Object.values(proposal.mapping).includes(index))
     .map(({ header }) => header);
 
   return (

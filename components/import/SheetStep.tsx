@@ -13,7 +13,7 @@ export function SheetStep({ flow, tables }: { flow: ImportFlow; tables: Table[] 
   const formatter = useFormatter();
   return (
     <Screen>
-      <ScreenTitle title="Which sheet?" subtitle="Import one now, and come back for any other" />
+      <ScreenTitle title="Which list?" subtitle="Import one now, and come back for any other" />
       <RowGroup>
         {tables.map((table) => (
           <LinkRow

@@ -5,7 +5,10 @@ import { FORM_CONTEXT, getErrorPaths } from '@/tests/support/formContext';
 import { buildDisposalValues, createDisposalFormSchema, type DisposalValues } from './disposalForm';
 
 const [position] = selectPositions(
-  buildLedger({ holdings: [buildHolding({ quantity: 2 })], purchases: [buildPurchase()] }),
+  buildLedger({
+    holdings: [buildHolding({ quantity: 2 })],
+    purchases: [buildPurchase({ currency: 'USD' })],
+  }),
 );
 
 function parseDisposal(changes: Partial<DisposalValues>, isStealth = false) {
@@ -26,6 +29,10 @@ describe('the disposal form schema', () => {
 
   it.each(['gifted', 'lost'] as const)('has no proceeds when %s', (type) => {
     expect(parseDisposal({ type }).data?.proceeds).toBe(0);
+  });
+
+  it("records a gift in the purchase's currency when there is no rate", () => {
+    expect(parseDisposal({ type: 'gifted' }).data?.currency).toBe('USD');
   });
 
   it('omits the held quantity from its message in stealth mode', () => {

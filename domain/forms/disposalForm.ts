@@ -12,7 +12,7 @@ import {
 import { formatDate } from '@/utils/dates';
 import { formatAmountInput } from '@/utils/numberInput';
 
-import { calculateCostBasis, calculateRealisedGain } from '../cost';
+import { calculateCostBasis, calculateRealisedGain, convertCost } from '../cost';
 import { sortDisposals, type Position } from '../positions';
 import { createAmountField, createNumberField, createPastDateSchema } from './fieldSchemas';
 import type { FormContext } from './formContext';
@@ -70,11 +70,23 @@ function createDisposalDateSchema(context: DisposalFormContext): z.ZodType<Calen
   );
 }
 
-/** Returns the schema for `values`. The proceeds field is ignored for a type that hides it. */
+/** Returns the display currency, or the purchase's if its cost cannot be converted. */
+function getCostCurrency({
+  position: { purchase },
+  displayCurrency,
+  snapshots,
+}: DisposalFormContext): Currency {
+  return purchase && convertCost(purchase, displayCurrency, snapshots) === null
+    ? purchase.currency
+    : displayCurrency;
+}
+
+/** Returns the schema for `values`. A type without proceeds hides and ignores `proceeds` and `currency`. */
 export function createDisposalFormSchema(
   values: DisposalValues,
   context: DisposalFormContext,
 ): z.ZodType<Disposal> {
+  const hasProceeds = DISPOSAL_TYPES_WITH_PROCEEDS.includes(values.type);
   const availableQuantity = getAvailableQuantity(context);
   const quantityMessage = context.isStealth
     ? "That's more than you hold."
@@ -87,7 +99,7 @@ export function createDisposalFormSchema(
         context.region,
         quantitySchema.max(availableQuantity, quantityMessage),
       ),
-      proceeds: DISPOSAL_TYPES_WITH_PROCEEDS.includes(values.type)
+      proceeds: hasProceeds
         ? createAmountField(context.region, amountSchema)
         : z.transform(() => 0),
       currency: disposalSchema.shape.currency,
@@ -96,10 +108,12 @@ export function createDisposalFormSchema(
       id: context.disposalId,
       holdingId: context.position.holding.id,
       ...fields,
+      currency: hasProceeds ? fields.currency : getCostCurrency(context),
     }));
 }
 
 export interface DisposalPreview {
+  currency: Currency;
   costBasis: MinorUnits | null;
   realisedGain: MinorUnits | null;
 }
@@ -114,6 +128,7 @@ export function previewDisposal(
   const otherDisposals = context.position.disposals.filter(({ id }) => id !== disposal.id);
   const position = { ...context.position, disposals: sortDisposals([...otherDisposals, disposal]) };
   return {
+    currency: disposal.currency,
     costBasis: calculateCostBasis(position, disposal, context.snapshots),
     realisedGain: calculateRealisedGain(position, disposal, context.snapshots),
   };

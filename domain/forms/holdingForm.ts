@@ -72,7 +72,12 @@ export function createHoldingFormSchema(
         : z.transform(() => null),
     })
     .transform(({ weight, purchase, ...fields }) => {
-      const holding = { ...fields, ...weight };
+      // Only gold is described in karats. Another metal keeps the equivalent fineness.
+      const holding = {
+        ...fields,
+        ...weight,
+        karat: fields.metal === 'gold' ? weight.karat : undefined,
+      };
       return {
         holding: { ...holding, catalogueId: findLinkedItem(values.catalogueId, holding)?.id },
         purchase,

@@ -2,17 +2,27 @@ import { METALS, type Metal } from '@/constants/metals';
 import type { CatalogueItem } from '@/types/catalogue';
 
 import { CATALOGUE, tokenizeName } from '../catalogue';
+import { arePuritiesClose } from './cells/purity';
 
 const WEIGHT_TOLERANCE = 0.01;
-const FINENESS_TOLERANCE = 0.002;
-/** A year, or a word that does not distinguish catalogue items. */
-const IGNORED_TOKEN = /^((18|19|20)\d\d|coin|bullion|full|troy)$/;
+const YEAR = /\b(18|19|20)\d\d\b/;
+/** A word that does not distinguish catalogue items. */
+const IGNORED_TOKEN = /^(coin|bullion|full|troy|bu|random|year|secondary|market|fine)$/;
+const SIZE_TOKEN = /^([\d./]+|oz|g|kg)$/;
+const SYNONYMS = new Map([
+  ['ozt', 'oz'],
+  ['ounce', 'oz'],
+  ['kruegerrand', 'krugerrand'],
+  ['krug', 'krugerrand'],
+  ['age', 'eagle'],
+]);
 const METAL_TOKENS: readonly string[] = METALS;
 
 function getNameTokens(name: string): string[] {
   return tokenizeName(name)
-    .map((token) => token.replace(/s$/, '').replace(/^(ozt|ounce)$/, 'oz'))
-    .filter((token) => !IGNORED_TOKEN.test(token));
+    .map((token) => token.replace(/s$/, ''))
+    .map((token) => SYNONYMS.get(token) ?? token)
+    .filter((token) => !IGNORED_TOKEN.test(token) && !YEAR.test(token));
 }
 
 const entries = CATALOGUE.map((item) => ({
@@ -20,15 +30,19 @@ const entries = CATALOGUE.map((item) => ({
   nameTokens: getNameTokens(item.name),
   allTokens: new Set(getNameTokens([item.name, item.series, item.metal, item.country].join(' '))),
 }));
-
-/** Alloy coins that are named for their fine weight, with the last word before that weight. */
-const nominalWeightEntries = CATALOGUE.flatMap((item) => {
-  const keyword = /(\w+) [\d/]+ oz/.exec(item.name)?.[1];
-  return keyword && item.fineness < 0.99 ? { item, keyword: keyword.toLowerCase() } : [];
-});
+const alloyEntries = entries.filter(({ item }) => item.fineness < 0.99);
 
 function isCloseWeight(grams: number, expectedGrams: number): boolean {
   return Math.abs(grams / expectedGrams - 1) < WEIGHT_TOLERANCE;
+}
+
+/** A coin's name outlives its alloy: a Washington quarter of 1985 holds no silver. */
+function wasIssuedInYear({ years }: CatalogueItem, year: string | undefined): boolean {
+  if (years === undefined || year === undefined) return true;
+  return years.split('; ').some((range) => {
+    const [firstYear, lastYear = firstYear] = range.split('–');
+    return year >= firstYear && (lastYear === '' || year <= lastYear);
+  });
 }
 
 /** Returns the one item that has every word of `name`, or that has exactly that name. */
@@ -38,6 +52,13 @@ export function matchCatalogueItem(
   grams?: number,
 ): CatalogueItem | undefined {
   const tokens = getNameTokens(name);
+  // "Buffalo" names both a gold coin and the commonest silver round.
+  if (
+    tokens.every((token) => METAL_TOKENS.includes(token)) ||
+    (!metal && tokens.includes('buffalo'))
+  )
+    return undefined;
+
   const candidates = entries.filter(
     ({ item, allTokens }) =>
       allTokens.has(tokens[0]) &&
@@ -45,14 +66,19 @@ export function matchCatalogueItem(
       (grams === undefined ||
         isCloseWeight(grams, item.grossGrams) ||
         isCloseWeight(grams, item.fineGrams)) &&
-      tokens.every((token) => allTokens.has(token)),
+      tokens.every((token) => allTokens.has(token)) &&
+      wasIssuedInYear(item, YEAR.exec(name)?.[0]),
   );
   const exactMatches = candidates.filter(({ nameTokens }) =>
-    nameTokens.every((token) => tokens.includes(token) || token === metal),
+    nameTokens.every(
+      (token) =>
+        tokens.includes(token) ||
+        token === metal ||
+        (grams !== undefined && SIZE_TOKEN.test(token)),
+    ),
   );
   const matches = exactMatches.length > 0 ? exactMatches : candidates;
-  const isSpecific = tokens.some((token) => !METAL_TOKENS.includes(token));
-  return isSpecific && matches.length === 1 ? matches[0].item : undefined;
+  return matches.length === 1 ? matches[0].item : undefined;
 }
 
 /** Finds the alloy coin, such as a Krugerrand, whose fine weight a row gives as its gross weight. */
@@ -62,11 +88,13 @@ export function findNominalWeightItem(
   grams: number,
   fineness: number,
 ): CatalogueItem | undefined {
-  return nominalWeightEntries.find(
-    ({ item, keyword }) =>
+  return alloyEntries.find(
+    ({ item, nameTokens }) =>
       item.metal === metal &&
-      Math.abs(item.fineness - fineness) < FINENESS_TOLERANCE &&
       isCloseWeight(grams, item.fineGrams) &&
-      getNameTokens(name).some((token) => token.length >= 4 && keyword.startsWith(token)),
+      arePuritiesClose(item, { fineness }) &&
+      getNameTokens(name).some(
+        (token) => token !== metal && !SIZE_TOKEN.test(token) && nameTokens.includes(token),
+      ),
   )?.item;
 }

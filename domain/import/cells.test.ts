@@ -94,7 +94,7 @@ describe('purchases', () => {
       Currency: 'EUR',
       Shipping: '9.50',
       VAT: '2',
-      'Spot per gram': '100',
+      'Purchase spot per gram': '100',
     });
 
     expect(purchases).toMatchObject([

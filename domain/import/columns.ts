@@ -11,12 +11,14 @@ export type Basis = 'each' | 'total';
 /** A column, with whatever its header says about its cells. */
 export interface Column {
   header: string;
+  /** The name to look up in `MAPPABLE_FIELDS`: "Total weight (g)" gives "weight". */
+  name?: string;
   unit?: SheetWeightUnit;
   currencies?: Currency[];
   basis?: Basis;
 }
 
-const EACH_WORDS = /\b(each|ea|(per )?unit|per (piece|coin|item|bar))\b/;
+const EACH_WORDS = /\b(each|ea|(per )?unit|per (piece|coin|item|bar)|pro stuck)\b/;
 const TOTAL_WORDS = /\b(total|lot)\b/;
 const QUALIFIER_WORDS =
   /\b(in|per|troy|t|g|gm|gms|grams?|grammes?|kg|ozt?|toz|ounces?|dwt|gbp|eur|usd|cad|aud|chf|us|ca|au|a|c)\b/g;
@@ -32,6 +34,7 @@ export function describeColumn(header: string): Column {
   const words = getHeaderWords(header);
   const column: Column = {
     header,
+    name: getHeaderName(header),
     unit: findWeightUnit(words),
     currencies: findCurrencyCandidates(header),
   };
@@ -41,10 +44,11 @@ export function describeColumn(header: string): Column {
   return column;
 }
 
-/** Returns the name to look up in `MAPPABLE_FIELDS`: "Total weight (g)" gives "weight". */
 function getHeaderName(header: string): string {
   const words = getHeaderWords(header);
   if (MAPPABLE_FIELDS.weightUnit.headers.split(', ').includes(words)) return words;
+  // A rate, such as "VAT %", is not an amount.
+  if (header.includes('%') && /vat|tax/.test(words)) return '';
   // Without a unit, "Fine" is a fineness.
   if (words === 'fine') return 'fineness';
   const name = words
@@ -53,28 +57,34 @@ function getHeaderName(header: string): string {
     .replace(QUALIFIER_WORDS, '')
     .replace(/ +/g, ' ')
     .trim();
+  // "Grams" and "Quantity (oz)" are weights.
   const isUnitOnly =
-    name === '' && findWeightUnit(words) !== undefined && !findCurrencyCandidates(header);
+    ['', 'quantity', 'qty', 'amount'].includes(name) &&
+    findWeightUnit(words) !== undefined &&
+    !findCurrencyCandidates(header);
   return isUnitOnly ? 'weight' : name;
 }
 
-export function mapColumns(headers: string[]): Mapping {
-  const availableNames = headers.map(getHeaderName);
+/** Returns the indexes of the columns whose header names `field`, most specific first. */
+export function findMatchingColumns(columns: Column[], field: MappableField): number[] {
+  const names = MAPPABLE_FIELDS[field].headers.split(', ');
+  const ranks = columns.map(({ name = '' }) => names.indexOf(name));
+  return (
+    [...columns.keys()]
+      .filter((index) => ranks[index] !== -1)
+      .sort((first, second) => ranks[first] - ranks[second])
+      // "Price per oz" is a rate, not what was paid.
+      .filter((index) => field !== 'price' || !columns[index].unit)
+  );
+}
+
+export function mapColumns(columns: Column[]): Mapping {
   const mapping: Mapping = {};
   for (const field of MAPPABLE_FIELD_NAMES) {
-    const columnIndex = MAPPABLE_FIELDS[field].headers
-      .split(', ')
-      // "Price per oz" is a rate, not what was paid.
-      .map((name) =>
-        availableNames.findIndex(
-          (candidate, index) =>
-            candidate === name && !(field === 'price' && describeColumn(headers[index]).unit),
-        ),
-      )
-      .find((index) => index !== -1);
-    if (columnIndex === undefined) continue;
-    mapping[field] = columnIndex;
-    availableNames[columnIndex] = '';
+    const columnIndex = findMatchingColumns(columns, field).find(
+      (index) => !Object.values(mapping).includes(index),
+    );
+    if (columnIndex !== undefined) mapping[field] = columnIndex;
   }
   return mapping;
 }

@@ -12,16 +12,24 @@ export const MAPPABLE_FIELDS = {
   form: { label: 'Form', headers: 'form, type, item type, category, format' },
   quantity: {
     label: 'Quantity',
-    headers: 'quantity, qty, count, pieces, pcs, units, number of pieces, anzahl',
+    headers: 'quantity, qty, count, pieces, pcs, number of pieces, anzahl, menge, stuck',
+  },
+  heldQuantity: {
+    label: 'Quantity still held',
+    headers: 'quantity held, qty held, remaining, quantity remaining, qty remaining',
   },
   grossWeight: {
     label: 'Gross weight',
-    headers: 'gross weight, gross wt, gross, weight, wt, mass, gewicht',
+    headers: 'gross weight, gross wt, gross, weight, wt, mass, gewicht, size',
   },
   fineWeight: {
     label: 'Fine weight',
     headers:
-      'fine weight, agw, asw, apw, fine wt, fine, pure weight, pure, fine content, metal content, gold content, silver content, actual gold weight, actual silver weight, feingewicht',
+      'fine weight, agw, apw, fine wt, fine, pure weight, pure, fine content, metal content, gold content, actual gold weight, feingewicht',
+  },
+  fineSilverWeight: {
+    label: 'Fine silver weight',
+    headers: 'asw, silver content, actual silver weight',
   },
   weightUnit: { label: 'Weight unit', headers: 'weight unit, unit, uom, unit of measure, einheit' },
   purity: { label: 'Purity', headers: 'purity, fineness, hallmark, feinheit, feingehalt' },
@@ -42,31 +50,37 @@ export const MAPPABLE_FIELDS = {
   price: {
     label: 'Price',
     headers:
-      'purchase price, price paid, amount paid, buy price, buying price, purchase cost, cost price, price, paid, cost, cost basis, kaufpreis, preis',
+      'purchase price, price paid, amount paid, buy price, buying price, purchase cost, cost price, price, paid, cost, cost basis, kaufpreis, preis, gesamtpreis, einzelpreis',
   },
   postage: {
     label: 'Postage',
     headers: 'postage, shipping, shipping cost, delivery, p p, versand',
   },
-  vat: { label: 'VAT', headers: 'vat, tax, taxes, sales tax, gst, mwst' },
+  vat: { label: 'VAT', headers: 'vat, tax, taxes, sales tax, gst, mwst, mw st' },
   currency: { label: 'Currency', headers: 'purchase currency, currency, ccy, wahrung' },
   dealer: {
     label: 'Dealer',
-    headers: 'dealer, seller, vendor, supplier, bought from, purchased from, source, shop, handler',
+    headers:
+      'dealer, seller, vendor, supplier, bought from, sold by, purchased from, source, shop, handler',
   },
   spot: {
     label: 'Spot on the day',
     headers:
       'spot at purchase, spot price at purchase, spot on the day, purchase spot, spot price, spot',
   },
-  status: { label: 'Status', headers: 'status, sold, disposed, disposal type, disposition type' },
+  status: {
+    label: 'Status',
+    headers: 'status, order status, sold, disposed, disposal type, disposition type',
+  },
   saleDate: {
     label: 'Sale date',
-    headers: 'sale date, date sold, sold date, sold on, disposal date, disposition date',
+    headers:
+      'sale date, date of sale, verkauft am, date sold, sold date, sold on, disposal date, disposition date',
   },
   proceeds: {
     label: 'Proceeds',
-    headers: 'proceeds, sale proceeds, sale price, sold for, sold price, disposition amount',
+    headers:
+      'proceeds, sale proceeds, sale price, selling price, verkaufspreis, sold for, sold price, disposition amount',
   },
 };
 
@@ -77,7 +91,6 @@ export const MAPPABLE_FIELD_NAMES = Object.keys(MAPPABLE_FIELDS) as MappableFiel
 export type Field =
   | MappableField
   | 'saleCurrency'
-  | 'heldQuantity'
   | 'spotSource'
   | 'convertedCost'
   | 'convertedCurrency'

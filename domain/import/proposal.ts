@@ -3,13 +3,14 @@ import type { Ledger, LedgerRecords } from '@/types/ledger';
 import { getCalendarDate } from '@/utils/dates';
 import { UserFacingError } from '@/utils/errors';
 
+import { chooseColumns } from './columnChoices';
 import type { Mapping } from './fields';
-import { getHeaderIndex } from './formats';
 import { createQuestionLog, isAnswered, type Answers, type Question } from './questions';
 import { createRowHasher } from './rowHashes';
 import { readRecords } from './rows/records';
+import { createRowCheck } from './rows/rowCheck';
 import { readText, type TableContext } from './rows/rowReader';
-import { SkippedRowError, type Cell } from './sheet';
+import { SkippedRowError } from './sheet';
 import type { Table } from './table';
 
 const PROGRESS_ROW_INTERVAL = 500;
@@ -21,6 +22,8 @@ export interface OmittedRow {
 }
 
 export interface Proposal {
+  /** The mapping with which the rows were read. */
+  mapping: Mapping;
   /** Every question that the table raises, answered or not. */
   questions: Question[];
   /** False while a question is unanswered. The lists below are then empty, so no guess can be saved. */
@@ -31,7 +34,8 @@ export interface Proposal {
 }
 
 export interface ProposalOptions {
-  mapping: Mapping;
+  /** The mapping that the user confirmed. Without one, the headers decide and doubts are raised. */
+  mapping?: Mapping;
   answers: Answers;
   /** The ledger to which the records would be added. */
   ledger: Ledger;
@@ -41,7 +45,9 @@ export interface ProposalOptions {
   onProgress?: (fraction: number) => Promise<void>;
 }
 
-function createEmptyLists(): Omit<Proposal, 'questions' | 'isComplete'> {
+type RowLists = Pick<Proposal, 'records' | 'duplicateRows' | 'skippedRows'>;
+
+function createEmptyLists(): RowLists {
   return {
     records: { holdings: [], purchases: [], disposals: [] },
     duplicateRows: [],
@@ -49,49 +55,21 @@ function createEmptyLists(): Omit<Proposal, 'questions' | 'isComplete'> {
   };
 }
 
-/** Returns a function that skips a row whose cells are misaligned or that its format excludes. */
-function createRowCheck({ format, columns, expectedCellCount }: Table): (cells: Cell[]) => void {
-  const rule = format?.skipRule;
-  const columnIndex = rule
-    ? getHeaderIndex(
-        columns.map(({ header }) => header),
-        rule.header,
-      )
-    : -1;
-  return (cells) => {
-    if (cells.length > expectedCellCount)
-      throw new SkippedRowError(
-        'It has more cells than there are columns. Look for a comma in a number or a name.',
-      );
-    const reason = rule?.reasonsByText.get(String(cells[columnIndex]).toLowerCase());
-    if (reason) throw new SkippedRowError(reason);
-  };
-}
-
-/** Reads `table` into records that could be added to the ledger. It stores nothing. */
-export async function proposeImport(
-  table: Table,
-  { mapping, answers, ledger, now, createId, onProgress }: ProposalOptions,
-): Promise<Proposal> {
-  const { getAnswer, questionsById } = createQuestionLog(answers, table.format?.answers);
-  const context: TableContext = {
-    table,
-    mapping,
-    getAnswer,
-    today: getCalendarDate(now),
-    displayCurrency: ledger.settings.currency,
-    formatsByField: new Map(),
-  };
+async function readRows(
+  context: TableContext,
+  { mapping, ledger, now, createId, onProgress }: ProposalOptions,
+): Promise<RowLists> {
+  const { table } = context;
   const createdAt = now.toISOString();
   const knownKeys = new Set(ledger.holdings.flatMap(({ id, importHash = id }) => [id, importHash]));
   const hashRow = createRowHasher(table);
-  const checkRow = createRowCheck(table);
+  const checkRow = createRowCheck(context, mapping !== undefined || table.format !== undefined);
   const { records, duplicateRows, skippedRows } = createEmptyLists();
 
   for (const [index, sheetRow] of table.rows.entries()) {
     if (index % PROGRESS_ROW_INTERVAL === 0) await onProgress?.(index / table.rows.length);
-    const { cells, lineNumber } = sheetRow;
-    const row = { cells, context };
+    const { cells, section, lineNumber } = sheetRow;
+    const row = { cells, section, context };
     const importHash = hashRow(sheetRow);
     if (knownKeys.has(importHash) || knownKeys.has(readText(row, 'holdingId') ?? '')) {
       duplicateRows.push({
@@ -118,13 +96,35 @@ export async function proposeImport(
     }
   }
 
-  const questions = [...questionsById.values()];
-  if (!questions.every((question) => isAnswered(question, answers)))
-    return { questions, isComplete: false, ...createEmptyLists() };
-  if (ledger.holdings.length + records.holdings.length > MAX_HOLDING_COUNT) {
+  return { records, duplicateRows, skippedRows };
+}
+
+/** Reads `table` into records that could be added to the ledger. It stores nothing. */
+export async function proposeImport(table: Table, options: ProposalOptions): Promise<Proposal> {
+  const { answers, ledger, now } = options;
+  const { getAnswer, listQuestions, isComplete } = createQuestionLog(
+    answers,
+    table.format?.answers,
+  );
+  const mapping =
+    options.mapping ?? (table.format ? table.defaultMapping : chooseColumns(table, getAnswer));
+  const context: TableContext = {
+    table,
+    mapping,
+    getAnswer,
+    today: getCalendarDate(now),
+    displayCurrency: ledger.settings.currency,
+    formatsByField: new Map(),
+  };
+
+  // The rows' own questions depend on the columns, so they wait until those are chosen.
+  const lists = isComplete() ? await readRows(context, options) : createEmptyLists();
+  if (!isComplete())
+    return { mapping, questions: listQuestions(), isComplete: false, ...createEmptyLists() };
+  if (ledger.holdings.length + lists.records.holdings.length > MAX_HOLDING_COUNT) {
     throw new UserFacingError(
       'These rows would take your ledger past its limit of 20,000 holdings.',
     );
   }
-  return { questions, isComplete: true, records, duplicateRows, skippedRows };
+  return { mapping, questions: listQuestions(), isComplete: true, ...lists };
 }

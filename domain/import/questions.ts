@@ -9,7 +9,12 @@ export type QuestionKind =
   | 'basis'
   | 'metal'
   | 'fineWeight'
-  | 'catalogueWeight';
+  | 'catalogueWeight'
+  | 'charges'
+  | 'spot'
+  | 'quantityColumn'
+  | 'grossWeightColumn'
+  | 'priceColumn';
 
 export interface Question {
   kind: QuestionKind;
@@ -27,8 +32,9 @@ export function getQuestionId({ kind, column }: Pick<Question, 'kind' | 'column'
 }
 
 export interface QuestionLog {
-  /** The questions that the rows raised, answered or not, by id. */
-  questionsById: Map<string, Question>;
+  /** Returns the questions raised so far, answered or not. */
+  listQuestions: () => Question[];
+  isComplete: () => boolean;
   /**
    * Returns the answer, and records the question when it is first raised. Without an answer it returns
    * the first option, so that reading continues and finds the other questions.
@@ -53,10 +59,16 @@ export function createQuestionLog(userAnswers: Answers, formatAnswers: Answers =
     const id = getQuestionId({ kind, column });
     const question = questionsById.get(id) ?? { kind, column, ...describeQuestion() };
     questionsById.set(id, question);
-    return (userAnswers[id] ?? question.options[0].value) as Value;
+    const { options } = question;
+    return (options.find(({ value }) => value === userAnswers[id]) ?? options[0]).value as Value;
   }
 
-  return { questionsById, getAnswer };
+  return {
+    getAnswer,
+    listQuestions: () => [...questionsById.values()],
+    isComplete: () =>
+      [...questionsById.values()].every((question) => isAnswered(question, userAnswers)),
+  };
 }
 
 export function isAnswered(question: Question, answers: Answers): boolean {

@@ -4,6 +4,8 @@ export type Cell = string | number;
 export interface SheetRow {
   lineNumber: number;
   cells: Cell[];
+  /** The heading row above it, such as "Silver" or "Sold". */
+  section?: string;
 }
 
 export interface Sheet {

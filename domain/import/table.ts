@@ -2,18 +2,19 @@ import { greatest, mode } from 'd3-array';
 
 import { MAX_HOLDING_COUNT, MAX_LABEL_LENGTH } from '@/constants/limits';
 import { UserFacingError } from '@/utils/errors';
+import { joinDetails } from '@/utils/text';
 
 import { describeColumn, mapColumns, type Column } from './columns';
+import { selectDataRows } from './dataRows';
 import type { Field, Mapping } from './fields';
 import { findKnownFormat, getHeaderIndex, type KnownFormat } from './formats';
 import type { Cell, Sheet, SheetRow } from './sheet';
-import { HOLDING_HEADERS } from '../export/holdingsCsv';
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
 const MAX_COLUMN_COUNT = 200;
-const TOTAL_LABEL =
-  /^((grand|gold|silver|platinum|palladium) |sub-?)?(totals?|sum|summe|gesamt)( (gold|silver|platinum|palladium|value|cost))?:?$/i;
+/** A later row with this many recognised headers starts another table. */
+const MIN_HEADER_SCORE = 3;
 
 export interface Table {
   name: string;
@@ -33,18 +34,9 @@ function getHeaders(cells: Cell[]): string[] {
 export function scoreHeaderRow(cells: Cell[]): number {
   const headers = getHeaders(cells);
   const filledCount = headers.filter((header) => header !== '').length;
-  return Object.keys(mapColumns(headers)).length + filledCount / (MAX_COLUMN_COUNT + 1);
-}
-
-/** True for a comment, a total or a repeated header. */
-function isAnnotationRow({ cells }: SheetRow, headers: string[]): boolean {
-  const filledCells = cells.filter((cell) => cell !== '');
-  const firstText = String(filledCells[0]);
-  const isComment = firstText.startsWith(filledCells.length === 1 ? '#' : '# ');
   return (
-    isComment ||
-    TOTAL_LABEL.test(firstText) ||
-    headers.every((header, index) => header === cells[index])
+    Object.keys(mapColumns(headers.map(describeColumn))).length +
+    filledCount / (MAX_COLUMN_COUNT + 1)
   );
 }
 
@@ -63,17 +55,31 @@ function applyFormat(
   return { columns, defaultMapping };
 }
 
-function buildTable({ name, rows }: Sheet): Table {
-  const headerRow =
-    greatest(rows.slice(0, HEADER_SEARCH_ROW_COUNT), ({ cells }) => scoreHeaderRow(cells)) ??
-    rows[0];
+/** Splits `rows` at each header that differs from the one before it. Each part starts with its header. */
+function splitAtHeaders(rows: SheetRow[]): SheetRow[][] {
+  const firstHeaderRow =
+    greatest(rows.slice(0, HEADER_SEARCH_ROW_COUNT), ({ cells }) =>
+      Math.min(scoreHeaderRow(cells), MIN_HEADER_SCORE),
+    ) ?? rows[0];
+  const parts = [[firstHeaderRow]];
+  for (const row of rows.slice(rows.indexOf(firstHeaderRow) + 1)) {
+    const currentPart = parts[parts.length - 1];
+    const text = row.cells.join();
+    const isNewHeader =
+      !/\d/.test(text) &&
+      text !== currentPart[0].cells.join() &&
+      scoreHeaderRow(row.cells) >= MIN_HEADER_SCORE;
+    if (isNewHeader) parts.push([row]);
+    else currentPart.push(row);
+  }
+  return parts;
+}
+
+function buildTable(name: string, [headerRow, ...rows]: SheetRow[]): Table {
   const headers = getHeaders(headerRow.cells);
   const format = findKnownFormat(headers);
-  // A row with a Cupel id is a holding, even if its name is "Total".
-  const idColumnIndex = getHeaderIndex(headers, HOLDING_HEADERS.holdingId);
-  const dataRows = rows
-    .slice(rows.indexOf(headerRow) + 1)
-    .filter((row) => row.cells[idColumnIndex] || !isAnnotationRow(row, headers));
+  const columns = headers.map(describeColumn);
+  const dataRows = selectDataRows(rows, headers);
   return {
     name,
     rows: dataRows,
@@ -82,15 +88,22 @@ function buildTable({ name, rows }: Sheet): Table {
       mode(dataRows, ({ cells }) => (cells.at(-1) === '' ? cells.length : 0)) ?? 0,
     ),
     format,
-    ...(format
-      ? applyFormat(format, headers)
-      : { columns: headers.map(describeColumn), defaultMapping: mapColumns(headers) }),
+    ...(format ? applyFormat(format, headers) : { columns, defaultMapping: mapColumns(columns) }),
   };
 }
 
-/** Returns the table of each sheet that has rows under a header. */
+/** Returns every table that has rows under its header. */
 export function findTables(sheets: Sheet[]): Table[] {
-  const tables = sheets.map(buildTable).filter(({ rows }) => rows.length > 0);
+  const tables = sheets
+    .flatMap(({ name, rows }) =>
+      splitAtHeaders(rows).map((part, _index, parts) =>
+        buildTable(
+          joinDetails([name, parts.length > 1 && `From line ${part[0].lineNumber}`]),
+          part,
+        ),
+      ),
+    )
+    .filter(({ rows }) => rows.length > 0);
   if (tables.length === 0)
     throw new UserFacingError('This file has no rows under its column headings.');
   if (tables.some(({ rows }) => rows.length > MAX_HOLDING_COUNT)) {

@@ -77,6 +77,14 @@ describe('the insurance schedule', () => {
     expect(createSchedule({ quotes }).html).toContain(expectedMark);
   });
 
+  it('states that an earlier day leaves out an undated holding', () => {
+    const ledger = { purchases: [], snapshots: [buildSnapshot({ date: '2025-01-01' })] };
+
+    expect(createSchedule(ledger, { pastDate: '2025-01-01' }).html).toContain(
+      'Leaves out 1 holding with no purchase date',
+    );
+  });
+
   it('numbers every page', () => {
     const holdings = Array.from({ length: 70 }, (_, index) => buildHolding({ id: String(index) }));
 

@@ -37,36 +37,41 @@ export interface Schedule {
   /** The held positions, most valuable first. */
   positions: Position[];
   totals: Totals;
+  /** Holdings left out of a past date because they have no purchase date and were recorded later. */
+  undatedCount: number;
 }
 
-function valueOnPastDate(
-  ledger: Ledger,
-  snapshot: DailySnapshot,
-): Pick<Schedule, 'prices' | 'positions'> {
+type Valuation = Pick<Schedule, 'prices' | 'positions' | 'undatedCount'>;
+
+function valueOnPastDate(ledger: Ledger, snapshot: DailySnapshot): Valuation {
   const { currency } = ledger.settings;
   const prices = mapMetals((metal) => {
     const price = getSnapshotSpot(snapshot, metal, currency);
     return price === null ? null : { metal, currency, price, fetchedAt: snapshot.recordedAt };
   });
-  const acquiredHoldings = buildPositions(ledger, prices)
+  const positions = buildPositions(ledger, prices);
+  const holdings = positions
     .filter((position) => getAcquisitionDate(position) <= snapshot.date)
     .map(({ holding }) => holding);
   const disposals = ledger.disposals.filter(({ date }) => date <= snapshot.date);
   return {
     prices,
-    positions: buildPositions({ ...ledger, holdings: acquiredHoldings, disposals }, prices),
+    positions: buildPositions({ ...ledger, holdings, disposals }, prices),
+    undatedCount: positions.filter(
+      (position) => !position.purchase?.date && getAcquisitionDate(position) > snapshot.date,
+    ).length,
   };
 }
 
-function valueAtCurrentPrices(ledger: Ledger): Pick<Schedule, 'prices' | 'positions'> {
+function valueAtCurrentPrices(ledger: Ledger): Valuation {
   const prices = resolvePrices(ledger.quotes, ledger.snapshots, ledger.settings.currency);
-  return { prices, positions: buildPositions(ledger, prices) };
+  return { prices, positions: buildPositions(ledger, prices), undatedCount: 0 };
 }
 
 export function buildSchedule(ledger: Ledger, options: ScheduleOptions, now: Date): Schedule {
   const snapshot =
     options.pastDate === null ? null : findSnapshot(ledger.snapshots, options.pastDate);
-  const { prices, positions } = snapshot
+  const { prices, positions, undatedCount } = snapshot
     ? valueOnPastDate(ledger, snapshot)
     : valueAtCurrentPrices(ledger);
   const coveredPositions = filterPositions(positions, {
@@ -85,5 +90,6 @@ export function buildSchedule(ledger: Ledger, options: ScheduleOptions, now: Dat
       : totals.heldMetals.filter((metal) => prices[metal] && isQuoteStale(prices[metal], now)),
     positions: sortPositions(coveredPositions, DEFAULT_SORT),
     totals,
+    undatedCount,
   };
 }

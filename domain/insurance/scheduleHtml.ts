@@ -65,11 +65,16 @@ function renderTitle(schedule: Schedule, { formatter, spotFormatter }: ScheduleF
 <div class="total"><small>Total melt value</small><b>${formatter.formatTotal(totals.meltValue)}</b></div></div></header>`;
 }
 
-function buildOwnerLines({ ownerName, policyNumber }: Schedule, formatter: Formatter): string[] {
+function buildIntroductionLines(
+  { ownerName, policyNumber, undatedCount }: Schedule,
+  formatter: Formatter,
+): string[] {
   return [
     ownerName && `Owner: ${formatter.formatPrivateText(ownerName)}`,
     policyNumber && `Policy number: ${formatter.formatPrivateText(policyNumber)}`,
-  ].flatMap((text) => wrapText(text ?? '', TEXT_WIDTHS.page));
+    undatedCount > 0 &&
+      `Leaves out ${formatter.formatCount(undatedCount, 'holding')} with no purchase date, recorded after this day.`,
+  ].flatMap((text) => wrapText(text || '', TEXT_WIDTHS.page));
 }
 
 /** `figures` hold no text that the user wrote, so they need no escaping. */
@@ -86,13 +91,13 @@ export function renderSchedule(
   schedule: Schedule,
   formatters: ScheduleFormatters,
 ): { html: string; pageCount: number } {
-  const ownerLines = buildOwnerLines(schedule, formatters.formatter);
+  const introductionLines = buildIntroductionLines(schedule, formatters.formatter);
   const introductionHtml =
     renderTitle(schedule, formatters) +
-    ownerLines.map((line) => `<p>${escapeHtml(line)}</p>`).join('');
+    introductionLines.map((line) => `<p>${escapeHtml(line)}</p>`).join('');
   const pages = paginateRows(
     buildTableRows(schedule, formatters.formatter),
-    TITLE_HEIGHT + ownerLines.length * LINE_HEIGHT,
+    TITLE_HEIGHT + introductionLines.length * LINE_HEIGHT,
   );
   const pagesHtml = pages.map(
     (rows, index) => `<section>${index === 0 ? introductionHtml : ''}

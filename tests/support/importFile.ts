@@ -16,7 +16,6 @@ export async function importFile(
     await decodeFile(typeof content === 'string' ? Buffer.from(content) : content),
   );
   const proposal = await proposeImport(table, {
-    mapping: table.defaultMapping,
     answers,
     ledger,
     now: TEST_NOW,

@@ -8,20 +8,24 @@ import type { Cell } from '../sheet';
 /** The date of a cell under each order. An order under which it is not a date has no entry. */
 export type DateReadings = { dayFirst?: CalendarDate; monthFirst?: CalendarDate };
 
+/** A year, or a month and a year. */
+export const PARTIAL_DATE = /^([a-zä]{3,9}[ -]|\d\d?[/.])?(19|20)\d\d$/i;
+
 const MAX_CELL_LENGTH = 60;
-const MONTH_PREFIXES = [
-  'jan',
-  'feb',
-  'mar',
-  'apr',
-  'may',
-  'jun',
-  'jul',
-  'aug',
-  'sep',
-  'oct',
-  'nov',
-  'dec',
+/** English and German. */
+const MONTH_PATTERNS = [
+  /jan/,
+  /feb/,
+  /m[aä]r/,
+  /apr/,
+  /ma[yi]/,
+  /jun/,
+  /jul/,
+  /aug/,
+  /sep/,
+  /o[ck]t/,
+  /nov/,
+  /de[cz]/,
 ];
 const EXCEL_EPOCH = '1899-12-30';
 const EXCEL_SERIAL = /^\d{5}([.,]\d+)?$/;
@@ -53,7 +57,7 @@ export function parseDateCell(cell: Cell, today: CalendarDate): DateReadings {
 
   const numbers = /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
   const [first = '', second, third] = numbers;
-  const monthIndex = MONTH_PREFIXES.findIndex((prefix) => text.includes(prefix));
+  const monthIndex = MONTH_PATTERNS.findIndex((pattern) => pattern.test(text));
   if (monthIndex !== -1 && numbers.length === 2) {
     const [year, day] = first.length === 4 ? [first, second] : [second, first];
     return buildUnambiguousReadings(buildDate([year, String(monthIndex + 1), day], today));

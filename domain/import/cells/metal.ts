@@ -1,13 +1,15 @@
 import { METALS, type Metal } from '@/constants/metals';
 
 const METAL_PATTERNS: Record<Metal, RegExp> = {
-  gold: /\b(gold|x?au)(?![a-z])/i,
-  silver: /\b(silver|sterling|silber|argent|x?ag)(?![a-z])/i,
+  gold: /\b((gelb|wei(ß|ss)|rot|fein)?gold(barren|münze)?|x?au)(?![a-z])/i,
+  silver: /\b(silver|sterling|(fein)?silber(barren|münze)?|argent|x?ag)(?![a-z])/i,
   platinum: /\b(platinum|platine?|x?pt)(?![a-z])/i,
   palladium: /\b(palladium|x?pd)(?![a-z])/i,
 };
 
-const COATING = /plated|filled|deposited|\b(epns|rolled gold|(gold|silver)[ -]?(plate|tone))\b/i;
+const COATING =
+  /plated|filled|deposited|vermeil|vergoldet|versilbert|doublé|\b(epns|gp|gf|hge|gep|rgp|clad|metal core|rolled gold|(gold|silver)[ -]?(plate|tone))\b/i;
+export const BASE_METAL = /\b(copper|kupfer|brass|bronze|steel|pewter)\b/i;
 const BASE_ALLOY = /\b(nickel[ -]silver|nordic[ -]gold)\b|^german silver$/i;
 
 /** True if `text` describes a coating, or a base alloy that is named after a precious metal. */

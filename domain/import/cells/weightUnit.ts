@@ -8,7 +8,7 @@ export const GRAMS_PER_KILOGRAM = 1000;
 const UNIT_PATTERNS: [RegExp, SheetWeightUnit][] = [
   [/\b(g|gms?|grams?|gramm(es?)?)\b/i, 'g'],
   [/\b(ozt?|ozs|toz|ounces?|unzen?)\b/i, 'ozt'],
-  [/\b(kgs?|kilos?|kilograms?)\b/i, 'kg'],
+  [/\b(kgs?|kilos?|kilogram[ms]?)\b/i, 'kg'],
   [/\b(dwt|pennyweights?)\b/i, 'dwt'],
 ];
 

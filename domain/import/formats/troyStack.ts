@@ -15,5 +15,6 @@ export const TROYSTACK_FORMAT: KnownFormat = {
     postage: { header: 'Shipping' },
     spot: { header: 'Spot' },
   },
+  answers: { spot: 'ozt' },
   hasUngroupedNumbers: true,
 };

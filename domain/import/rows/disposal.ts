@@ -6,25 +6,34 @@ import type { PurchaseDraft } from '../../forms/purchaseForm';
 import { SkippedRowError } from '../sheet';
 import { readDate } from './formattedCells';
 import { getBasis, readAmount, resolveCurrency } from './measures';
-import { getColumn, readCell, rejectCell, type Row } from './rowReader';
+import { getColumn, readCell, readText, rejectCell, type Row } from './rowReader';
 
 const HELD_STATUS =
-  /^(held|hold|holding|own(ed)?|have|keep|active|in stock|unsold|not sold|for sale|no|n|false|0)$/i;
-const AFFIRMATIVE = /^(yes|y|true|x|1)$/i;
+  /^(held|hold|holding|own(ed)?|have|keep|active|in stock|in safe|shipped|delivered|completed|received|unsold|not sold|for sale|no|n|false|0)$/i;
+const AFFIRMATIVE = /^(yes|y|true|x)$/i;
+const SALE_WORD = /\b(sold|sell|sale|verkauft?)\b/i;
 const STATUS_PATTERNS: [RegExp, DisposalType][] = [
-  [/^(sold|traded|returned|disposed)/i, 'sold'],
-  [/^(gifted|given|donated)/i, 'gifted'],
-  [/^(melted|scrapped)/i, 'melted'],
-  [/^(lost|stolen)/i, 'lost'],
+  [/^(sold|sell|sale|verkauft|traded|returned|disposed)$/i, 'sold'],
+  [/^(gifted|given|donated)$/i, 'gifted'],
+  [/^(melted|scrapped)$/i, 'melted'],
+  [/^(lost|stolen)$/i, 'lost'],
 ];
 
-function readStatus(row: Row): DisposalType | 'held' | undefined {
+function readStatus(row: Row, quantity: number): DisposalType | 'held' | undefined {
   const cell = readCell(row, 'status');
-  if (cell === undefined) return undefined;
+  if (cell === undefined) {
+    const isSale = [
+      row.section,
+      readText(row, 'form'),
+      row.context.table.format ? '' : readText(row, 'name'),
+    ].some((text) => SALE_WORD.test(text ?? ''));
+    return isSale ? 'sold' : undefined;
+  }
   const text = String(cell);
   if (HELD_STATUS.test(text)) return 'held';
-  if (AFFIRMATIVE.test(text) && /sold|disposed/i.test(getColumn(row, 'status').header))
-    return 'sold';
+  // For a row of several pieces, "1" could be a count rather than a yes.
+  const isAffirmative = AFFIRMATIVE.test(text) || text === String(quantity);
+  if (isAffirmative && /sold|disposed/i.test(getColumn(row, 'status').header)) return 'sold';
   return (
     STATUS_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ??
     rejectCell(row, 'status', "doesn't say whether it is held")
@@ -37,7 +46,7 @@ export function readDisposal(
   quantity: number,
   purchase: PurchaseDraft | null,
 ): Omit<Disposal, 'id' | 'holdingId'> | null {
-  const status = readStatus(row);
+  const status = readStatus(row, quantity);
   if (status === 'held') return null;
   const date = readDate(row, 'saleDate');
   const amount = readAmount(row, 'proceeds');

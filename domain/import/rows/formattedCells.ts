@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/types/primitives';
 import { formatDate } from '@/utils/dates';
 
-import { parseDateCell } from '../cells/date';
+import { parseDateCell, PARTIAL_DATE } from '../cells/date';
 import { getUngroupedReading, parseNumberCell } from '../cells/number';
 import type { Field } from '../fields';
 import type { QuestionKind } from '../questions';
@@ -87,7 +87,7 @@ export function readNumber(row: Row, field: Field): { value: number; affix: stri
 
 export function readDate(row: Row, field: Field): CalendarDate | undefined {
   const cell = readCell(row, field);
-  if (cell === undefined) return undefined;
+  if (cell === undefined || PARTIAL_DATE.test(String(cell))) return undefined;
   const { today } = row.context;
   const date = chooseReading<'dayFirst' | 'monthFirst', CalendarDate>(
     row,

@@ -4,7 +4,7 @@ import { convertToMinorUnits, convertUnitPrice } from '@/utils/units';
 
 import { prorateAmount } from '../../cost';
 import type { PurchaseDraft } from '../../forms/purchaseForm';
-import { GRAMS_PER_KILOGRAM } from '../cells/weightUnit';
+import { GRAMS_PER_KILOGRAM, type SheetWeightUnit } from '../cells/weightUnit';
 import type { Field } from '../fields';
 import { readDate } from './formattedCells';
 import { getBasis, readAmount, resolveCurrency } from './measures';
@@ -24,13 +24,41 @@ function readCharge(row: Row, field: Field, currency: Currency, quantity: number
   return convertToMinorUnits(readAmountInCurrency(row, field, currency) * multiplier);
 }
 
+/** A column headed only "Spot" often holds today's price, which would give a false premium. */
+function getSpotUnit(row: Row): SheetWeightUnit | 'current' {
+  const { header, unit } = getColumn(row, 'spot');
+  if (/purchase|day/i.test(header)) return unit ?? 'ozt';
+  const units: SheetWeightUnit[] = unit ? [unit] : ['ozt', 'g'];
+  return row.context.getAnswer<SheetWeightUnit | 'current'>('spot', header, () => ({
+    prompt: `Which price is under ${header}?`,
+    options: [
+      ...units.map((value) => ({ value, label: `Per ${value}, on the day of purchase` })),
+      { value: 'current', label: 'A later price', description: 'Leave it out' },
+    ],
+  }));
+}
+
+function includesCharges(row: Row): boolean {
+  const { header } = getColumn(row, 'price');
+  if (!/paid|cost|^total$|gesamt/i.test(header)) return false;
+  const answer = row.context.getAnswer('charges', header, () => ({
+    prompt: `Does ${header} already include postage and VAT?`,
+    options: [
+      { value: 'included', label: 'Yes, they are included' },
+      { value: 'extra', label: 'No, they came on top' },
+    ],
+  }));
+  return answer === 'included';
+}
+
 function readSpot(
   row: Row,
   currency: Currency,
 ): Pick<PurchaseDraft, 'spotAtPurchase' | 'spotSource'> {
   const price = readAmountInCurrency(row, 'spot', currency);
   if (price === 0) return {};
-  const { unit = 'ozt' } = getColumn(row, 'spot');
+  const unit = getSpotUnit(row);
+  if (unit === 'current') return {};
   return {
     spotAtPurchase:
       unit === 'kg'
@@ -55,13 +83,16 @@ export function readPurchase(row: Row, quantity: number): PurchaseDraft | null {
   const price = readAmount(row, 'price');
   if (!price || (price.value === 0 && !row.context.table.format?.isZeroPriceValid)) return null;
   const currency = resolveCurrency(row, 'price', price, 'currency');
+  const lotPrice = convertToMinorUnits(
+    getBasis(row, 'price', quantity) === 'each' ? price.value * quantity : price.value,
+  );
+  const postage = readCharge(row, 'postage', currency, quantity);
+  const vat = readCharge(row, 'vat', currency, quantity);
   return {
     date: readDate(row, 'purchaseDate'),
-    price: convertToMinorUnits(
-      getBasis(row, 'price', quantity) === 'each' ? price.value * quantity : price.value,
-    ),
-    postage: readCharge(row, 'postage', currency, quantity),
-    vat: readCharge(row, 'vat', currency, quantity),
+    price: postage + vat > 0 && includesCharges(row) ? lotPrice - postage - vat : lotPrice,
+    postage,
+    vat,
     currency,
     dealer: readText(row, 'dealer'),
     convertedCost: readConvertedCost(row),

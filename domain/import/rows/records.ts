@@ -8,6 +8,7 @@ import { purchaseSchema, type Purchase } from '@/types/purchase';
 import { capitalizeText } from '@/utils/text';
 
 import { findCatalogueItem, matchesCatalogueItem } from '../../catalogue';
+import { PARTIAL_DATE } from '../cells/date';
 import { findPieceForm } from '../cells/form';
 import { SkippedRowError } from '../sheet';
 import { readDisposal } from './disposal';
@@ -15,6 +16,10 @@ import { readCount } from './measures';
 import { readPiece } from './piece';
 import { proratePurchase, readPurchase } from './purchase';
 import { readCell, readText, rejectCell, type Row } from './rowReader';
+
+/** "10 x Britannia", "2 Sovereigns", "Maple x25" or "Tube of 25" */
+const COUNT_IN_NAME =
+  /^\d+ ?[x×]|^\d{1,3} (?!francs|pesos|dollars|cents)[a-z]+s$|\b[x×] ?\d+$|\b(tube|roll|box|lot|set) of \d+/i;
 
 export interface RowRecords {
   holding: Holding;
@@ -35,21 +40,33 @@ function parseRecord<Output>(schema: z.ZodType<Output>, record: Output): Output 
   throw new SkippedRowError(fieldLabel ? `${capitalizeText(fieldLabel)}: ${message}` : message);
 }
 
-/** A year such as "Mixed" or "1920-46" does not affect the value, so it is kept in the notes. */
+/** A year such as "Mixed" or a date such as "Mar 2021" affects no figure, so it is kept in the notes. */
 function readYearAndNotes(row: Row): Pick<Holding, 'year' | 'notes'> {
   const yearText = String(readCell(row, 'year') ?? '');
-  const notes = readText(row, 'notes');
-  if (/^[1-9]\d{0,3}([.,]0+)?$/.test(yearText))
-    return { year: Number.parseInt(yearText, 10), notes };
-  return {
-    notes: [notes, yearText && `Year: ${yearText}`].filter(Boolean).join('\n') || undefined,
-  };
+  const dateText = readText(row, 'purchaseDate') ?? '';
+  const year = /^[1-9]\d{0,3}([.,]0+)?$/.test(yearText) ? Number.parseInt(yearText, 10) : undefined;
+  const noteLines = [
+    readText(row, 'notes'),
+    yearText && !year && `Year: ${yearText}`,
+    PARTIAL_DATE.test(dateText) && `Bought: ${dateText}`,
+  ];
+  return { year, notes: noteLines.filter(Boolean).join('\n') || undefined };
+}
+
+/** Only an empty cell means one piece, and only if the name gives no count. */
+function readQuantity(row: Row, name: string): number {
+  const quantity = readCount(row, 'quantity');
+  if (quantity !== undefined) return parseRecord(quantitySchema, quantity);
+  if (readText(row, 'quantity') !== undefined) rejectCell(row, 'quantity', "isn't a whole number");
+  if (COUNT_IN_NAME.test(name))
+    throw new SkippedRowError('Its name gives a number of pieces. Put that in a Quantity column.');
+  return 1;
 }
 
 /** Throws `SkippedRowError` for a row that cannot be imported as it stands. */
 export function readRecords(row: Row, identity: HoldingIdentity): RowRecords {
   const name = readText(row, 'name');
-  const quantity = parseRecord(quantitySchema, readCount(row, 'quantity') ?? 1);
+  const quantity = readQuantity(row, name ?? '');
   const heldQuantity = readCount(row, 'heldQuantity') ?? quantity;
   if (heldQuantity === 0) throw new SkippedRowError('It is no longer held.');
   if (heldQuantity > quantity) rejectCell(row, 'heldQuantity', 'is more than was acquired');

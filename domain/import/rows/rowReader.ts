@@ -5,10 +5,10 @@ import { unescapeCsvText } from '../../export/csv';
 import type { Column } from '../columns';
 import type { Field, Mapping } from '../fields';
 import type { QuestionLog } from '../questions';
-import { SkippedRowError, type Cell } from '../sheet';
+import { SkippedRowError, type Cell, type SheetRow } from '../sheet';
 import type { Table } from '../table';
 
-const PLACEHOLDER = /^([-–—?]*|n\/?a|none|null|unknown)$/i;
+const PLACEHOLDER = /^([£$€]?\s*[-–—?]+|n\/?a|none|null|unknown|free|gift|incl\.?|included)$/i;
 
 /** State shared by every row of one reading of a table. */
 export interface TableContext {
@@ -21,8 +21,7 @@ export interface TableContext {
   formatsByField: Map<Field, string | null>;
 }
 
-export interface Row {
-  cells: Cell[];
+export interface Row extends Pick<SheetRow, 'cells' | 'section'> {
   context: TableContext;
 }
 
