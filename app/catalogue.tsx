@@ -26,8 +26,9 @@ export default function CatalogueRoute(): ReactElement {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
     const { onCataloguePick } = navigation.getState();
-    if (!onCataloguePick)
+    if (!onCataloguePick) {
       return router.replace({ pathname: '/holdings/new', params: { catalogueId: item?.id } });
+    }
     if (item) onCataloguePick(item);
     router.back();
   }

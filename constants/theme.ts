@@ -96,7 +96,9 @@ export const FONT_FAMILIES = {
   extrabold: 'Inter_800ExtraBold',
 } as const;
 
-/** Styles rather than classes: a `shadow-*` class added after the first render crashes navigation. */
+/**
+ * Styles rather than classes: a `shadow-*` class added after the first render crashes navigation.
+ */
 export const SHADOWS = {
   card: { boxShadow: '0 1px 4px rgba(16, 22, 20, 0.06)' },
   floating: { boxShadow: '0 6px 16px rgba(16, 22, 20, 0.16)' },

@@ -16,8 +16,9 @@ function getColumnName(index: number): string {
 function renderCell(cell: WorkbookCell, reference: string): string {
   if (cell === null) return '';
   if (typeof cell === 'number') return `<c r="${reference}"><v>${cell}</v></c>`;
-  if (typeof cell === 'string')
+  if (typeof cell === 'string') {
     return `<c r="${reference}" t="inlineStr"><is><t>${escapeXml(cell)}</t></is></c>`;
+  }
   return `<c r="${reference}" s="1"><v>${cell.dateSerial}</v></c>`;
 }
 

@@ -36,7 +36,9 @@ function compareShares(first: AllocationShare, second: AllocationShare): number 
   return (second.value ?? -1) - (first.value ?? -1);
 }
 
-/** The smallest locations fold into "Other". Pieces without a location always have their own share. */
+/**
+ * The smallest locations fold into "Other". Pieces without a location always have their own share.
+ */
 function allocateByLocation(positions: Position[]): AllocationShare[] {
   const positionsByKey = new Map(groups(positions, getLocationKey));
 
@@ -62,8 +64,9 @@ function allocateByLocation(positions: Position[]): AllocationShare[] {
       ),
     );
   }
-  if (positionsByKey.has(NO_LOCATION_KEY))
+  if (positionsByKey.has(NO_LOCATION_KEY)) {
     shares.push(buildLocationShare('No location', [NO_LOCATION_KEY]));
+  }
   return shares;
 }
 

@@ -53,7 +53,9 @@ function calculateCostShare(
   );
 }
 
-/** Returns the held pieces' share of the cost in `currency`, or null without a purchase or a rate. */
+/**
+ * Returns the held pieces' share of the cost in `currency`, or null without a purchase or a rate.
+ */
 export function calculateHeldCost(
   position: Position,
   currency: Currency,
@@ -64,7 +66,9 @@ export function calculateHeldCost(
   return calculateCostShare(position, { startIndex, pieceCount }, currency, snapshots);
 }
 
-/** Returns the share of the cost of `disposal`, one of `position.disposals`, in its own currency. */
+/**
+ * Returns the share of the cost of `disposal`, one of `position.disposals`, in its own currency.
+ */
 export function calculateCostBasis(
   position: Position,
   disposal: Disposal,
@@ -85,7 +89,9 @@ export function calculateCostBasis(
   );
 }
 
-/** Returns proceeds minus cost basis in the disposal's currency, or null if the basis is unknown. */
+/**
+ * Returns proceeds minus cost basis in the disposal's currency, or null if the basis is unknown.
+ */
 export function calculateRealisedGain(
   position: Position,
   disposal: Disposal,

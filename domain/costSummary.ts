@@ -53,7 +53,9 @@ export interface CostStep extends TimePoint {
   hasPurchase: boolean;
 }
 
-/** Returns the cost of the pieces held after each day with a purchase or a disposal, in date order. */
+/**
+ * Returns the cost of the pieces held after each day with a purchase or a disposal, in date order.
+ */
 export function buildCostSteps(
   positions: Position[],
   currency: Currency,
@@ -89,7 +91,9 @@ export function buildCostSteps(
     });
 }
 
-/** Returns the steps from `startDate` to `endDate`, with a step added at each end to span the range. */
+/**
+ * Returns the steps from `startDate` to `endDate`, with a step added at each end to span the range.
+ */
 export function clipCostSteps(
   steps: CostStep[],
   startDate: CalendarDate,

@@ -16,7 +16,9 @@ export interface DailyChange {
   sinceDate: CalendarDate;
   /** Null if either total is incomplete. */
   change: Change | null;
-  /** The part of `change` due to pieces added or removed; null if there is none or it has no price. */
+  /**
+   * The part of `change` due to pieces added or removed; null if there is none or it has no price.
+   */
   amountFromPieces: MinorUnits | null;
 }
 
@@ -37,7 +39,9 @@ function valueWeightDifference(
   return value === null ? null : convertToMinorUnits(value);
 }
 
-/** Compares `totals` with the most recent snapshot before `today`. Returns null if there is none. */
+/**
+ * Compares `totals` with the most recent snapshot before `today`. Returns null if there is none.
+ */
 export function calculateDailyChange(
   ledger: Ledger,
   totals: Totals,

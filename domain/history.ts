@@ -47,7 +47,9 @@ export function countKnownPoints(points: TimePoint[]): number {
   return points.filter(({ value }) => value !== null).length;
 }
 
-/** Returns the melt value of `metal` on the snapshot's day, or null if it was held without a price. */
+/**
+ * Returns the melt value of `metal` on the snapshot's day, or null if it was held without a price.
+ */
 export function getSnapshotMetalValue(
   snapshot: DailySnapshot,
   metal: Metal,

@@ -78,7 +78,8 @@ export function buildSearchIndex(positions: Position[], isStealth: boolean): Sea
 /** Returns the positions that contain every term of `query`, in the order of `index`. */
 export function searchPositions(index: SearchEntry[], query: string): Position[] {
   let matches = index;
-  for (const term of splitSearchTerms(query))
+  for (const term of splitSearchTerms(query)) {
     matches = matches.filter(({ text }) => text.includes(term));
+  }
   return matches.map(({ position }) => position);
 }

@@ -40,7 +40,9 @@ function removeMatching<Item>(records: Item[], isMatch: (record: Item) => boolea
   return records.some(isMatch) ? records.filter((record) => !isMatch(record)) : records;
 }
 
-/** Adds or replaces records by id. Repeating the call, as a retried save does, adds nothing twice. */
+/**
+ * Adds or replaces records by id. Repeating the call, as a retried save does, adds nothing twice.
+ */
 export function upsertRecords(ledger: Ledger, records: Partial<LedgerRecords>): Ledger {
   return {
     ...ledger,

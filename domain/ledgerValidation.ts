@@ -7,8 +7,9 @@ import { UserFacingError } from '@/utils/errors';
 import { countDisposedPieces } from './positions';
 
 function assertUnique(values: string[], fieldName: string): void {
-  if (new Set(values).size !== values.length)
+  if (new Set(values).size !== values.length) {
     throw new RangeError(`${fieldName} has a duplicate value`);
+  }
 }
 
 function assertIntegrity({ holdings, purchases, disposals, snapshots, quotes }: Ledger): void {
@@ -34,8 +35,9 @@ function assertIntegrity({ holdings, purchases, disposals, snapshots, quotes }: 
 
   const quantitiesById = new Map(holdings.map(({ id, quantity }) => [id, quantity]));
   for (const { id, holdingId } of purchases) {
-    if (!quantitiesById.has(holdingId))
+    if (!quantitiesById.has(holdingId)) {
       throw new RangeError(`purchase ${id} references missing holding ${holdingId}`);
+    }
   }
   const disposedQuantities = rollup(disposals, countDisposedPieces, ({ holdingId }) => holdingId);
   for (const [holdingId, disposedQuantity] of disposedQuantities) {
@@ -64,7 +66,10 @@ function getNewRecords<Item>(previousRecords: Item[], nextRecords: Item[]): Item
   return nextRecords.filter((record) => !knownRecords.has(record));
 }
 
-/** Throws if `parseLedger` would refuse `next`. Records shared with the valid `previous` are skipped. */
+/**
+ * Throws if `parseLedger` would refuse `next`. Records shared with the valid `previous` are
+ * skipped.
+ */
 export function assertValidUpdate(previous: Ledger, next: Ledger): void {
   assertIntegrity(next);
   ledgerSchema.parse({

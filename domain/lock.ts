@@ -16,7 +16,10 @@ export interface LockState {
   /** True until the one prompt that opens without a tap has started. */
   isPromptPending: boolean;
   visibility: AppVisibility;
-  /** `isDuringPrompt` is true if it began under our own prompt, which Android reports as `background`. */
+  /**
+   * `isDuringPrompt` is true if it began under our own prompt, which Android reports as
+   * `background`.
+   */
   absence: { start: ClockReading; isDuringPrompt: boolean } | null;
 }
 
@@ -47,7 +50,9 @@ export function shouldPrompt(state: LockState): boolean {
   );
 }
 
-/** The monotonic clock stops during sleep and the wall clock can be changed, so both are checked. */
+/**
+ * The monotonic clock stops during sleep and the wall clock can be changed, so both are checked.
+ */
 function hasDelayElapsed(start: ClockReading, now: ClockReading, delayMs: number): boolean {
   const wallElapsedMs = now.wallMs - start.wallMs;
   return (

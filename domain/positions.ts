@@ -32,7 +32,10 @@ export function countDisposedPieces(disposals: Disposal[]): number {
   return pieceCount;
 }
 
-/** Orders by date and then by id, so that each disposal's cost share is independent of storage order. */
+/**
+ * Orders by date and then by id, so that each disposal's cost share is independent of storage
+ * order.
+ */
 export function sortDisposals(disposals: Disposal[]): Disposal[] {
   return [...disposals].sort(
     (first, second) => ascending(first.date, second.date) || ascending(first.id, second.id),

@@ -60,7 +60,10 @@ function isSuperseded(incoming: SpotQuote, cached: SpotQuote): boolean {
   );
 }
 
-/** Returns one quote per metal. An incoming quote replaces the cached one unless it is stale and superseded. */
+/**
+ * Returns one quote per metal. An incoming quote replaces the cached one unless it is stale and
+ * superseded.
+ */
 export function mergeQuotes(
   cachedQuotes: SpotQuote[],
   incomingQuotes: SpotQuote[],

@@ -34,8 +34,8 @@ function createSnapshot(currency: Currency, now: Date): DailySnapshot {
 }
 
 /**
- * Sets `fineOzt` and `totalValue` of the snapshot of `today` from the current holdings. A metal that
- * is missing from its `spot` is valued at the cached quote, which may be stale or manual.
+ * Sets `fineOzt` and `totalValue` of the snapshot of `today` from the current holdings. A metal
+ * that is missing from its `spot` is valued at the cached quote, which may be stale or manual.
  */
 export function syncSnapshotTotals(ledger: Ledger, today: CalendarDate): Ledger {
   const snapshot = findSnapshot(ledger.snapshots, today);
@@ -63,8 +63,9 @@ export function recordFetchedQuotes(ledger: Ledger, quotes: SpotQuote[], now: Da
     findSnapshot(ledger.snapshots, today) ?? createSnapshot(ledger.settings.currency, now);
   const spot = { ...snapshot.spot };
   for (const quote of quotes) {
-    if (quote.currency === snapshot.currency && !isQuoteStale(quote, now))
+    if (quote.currency === snapshot.currency && !isQuoteStale(quote, now)) {
       spot[quote.metal] ??= quote.price;
+    }
   }
   const ledgerWithQuotes = { ...ledger, quotes: mergeQuotes(ledger.quotes, quotes, now) };
   return syncSnapshotTotals(upsertSnapshot(ledgerWithQuotes, { ...snapshot, spot }), today);
@@ -76,7 +77,9 @@ export function getMissingRateCurrencies(snapshot: DailySnapshot): Currency[] {
   );
 }
 
-/** Fills the missing rates of the day's snapshot from gold quotes of one refresh, one per currency. */
+/**
+ * Fills the missing rates of the day's snapshot from gold quotes of one refresh, one per currency.
+ */
 export function recordExchangeRates(ledger: Ledger, goldQuotes: SpotQuote[], now: Date): Ledger {
   const snapshot = findSnapshot(ledger.snapshots, getCalendarDate(now));
   const freshQuotes = goldQuotes.filter((quote) => !isQuoteStale(quote, now));

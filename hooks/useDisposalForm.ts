@@ -39,8 +39,9 @@ export function useDisposalForm(context: DisposalFormContext): DisposalFormContr
         (ledger) => upsertRecords(ledger, { disposals: [disposal] }),
         'Saved to the disposal log',
       )
-    )
+    ) {
       markSaved();
+    }
   }
 
   async function undoDisposal(): Promise<void> {
@@ -51,8 +52,11 @@ export function useDisposalForm(context: DisposalFormContext): DisposalFormContr
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    if (await saveLedger((ledger) => deleteDisposal(ledger, context.disposalId), 'Disposal undone'))
+    if (
+      await saveLedger((ledger) => deleteDisposal(ledger, context.disposalId), 'Disposal undone')
+    ) {
       markSaved();
+    }
   }
 
   const [submitForm, isSaving] = useAsyncAction(

@@ -20,7 +20,9 @@ import { useStores } from './useStores';
 
 export type HoldingFormApi = UseFormReturn<HoldingValues, unknown, HoldingFormOutput>;
 
-/** A typed value belongs to the fields that it was typed for, so a change to any of them clears it. */
+/**
+ * A typed value belongs to the fields that it was typed for, so a change to any of them clears it.
+ */
 const DEPENDENT_FIELDS: { name: FieldPath<HoldingValues>; sources: FieldPath<HoldingValues>[] }[] =
   [
     { name: 'purchase.spot', sources: ['metal', 'purchase.date', 'purchase.currency'] },

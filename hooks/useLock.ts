@@ -13,7 +13,9 @@ export function useIsLocked(): boolean {
   return useStore(useStores().lock, ({ lock }) => lock.isLocked);
 }
 
-/** Calls `onClose` when the app locks. A native modal would otherwise stay above the lock screen. */
+/**
+ * Calls `onClose` when the app locks. A native modal would otherwise stay above the lock screen.
+ */
 export function useCloseOnLock(onClose: () => void): void {
   const isLocked = useIsLocked();
   useEffect(() => {

@@ -9,7 +9,9 @@ export interface ProgressTask {
   /** Null while no task runs. */
   progress: number | null;
   errorMessage: string | undefined;
-  /** Resolves with undefined if the task fails or is cancelled. A new task cancels a running one. */
+  /**
+   * Resolves with undefined if the task fails or is cancelled. A new task cancels a running one.
+   */
   runTask: <Result>(
     task: (reportProgress: ReportProgress) => Promise<Result>,
   ) => Promise<Result | undefined>;

@@ -78,8 +78,9 @@ export function useScrapCalculator(): ScrapCalculator {
     const holdings = lines.flatMap(({ id, piece }) =>
       piece ? buildScrapHolding(piece, id, createdAt) : [],
     );
-    if (await saveLedger((ledger) => upsertRecords(ledger, { holdings }), 'Added to your ledger'))
+    if (await saveLedger((ledger) => upsertRecords(ledger, { holdings }), 'Added to your ledger')) {
       clearLines();
+    }
   }
 
   return {

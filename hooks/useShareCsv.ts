@@ -2,7 +2,9 @@ import { useAsyncAction } from './useAsyncAction';
 import { useServices } from './useServices';
 import { useSystemSheets } from './useSystemSheets';
 
-/** The returned function writes the result of `buildCsv` as `fileName` and opens the share sheet. */
+/**
+ * The returned function writes the result of `buildCsv` as `fileName` and opens the share sheet.
+ */
 export function useShareCsv(): (fileName: string, buildCsv: () => string) => Promise<void> {
   const { files } = useServices();
   const { openShareSheet } = useSystemSheets();

@@ -4,7 +4,10 @@ import type { Printer } from '@/services/printer';
 import { useServices } from './useServices';
 import { useStores } from './useStores';
 
-/** A system sheet appears above the lock screen, so none opens if the app locked while its file was written. */
+/**
+ * A system sheet appears above the lock screen, so none opens if the app locked while its file was
+ * written.
+ */
 export function useSystemSheets(): {
   openShareSheet: Files['shareExport'];
   openPrintSheet: Printer['printPdf'];

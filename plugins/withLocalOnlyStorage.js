@@ -91,8 +91,9 @@ function withoutRemotePush(config) {
   });
   return withAndroidManifest(configWithEntitlements, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
-    for (const flag of FIREBASE_FLAGS)
+    for (const flag of FIREBASE_FLAGS) {
       AndroidConfig.Manifest.addMetaDataItemToMainApplication(application, flag, 'false');
+    }
     return mod;
   });
 }

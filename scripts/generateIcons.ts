@@ -10,7 +10,10 @@ import { runScript } from './support/runScript';
 
 const { champagne, green, white } = BRAND_COLORS;
 
-/** `markPercent` is the mark's share of the width. Android masks all but the middle 61% of an adaptive icon. */
+/**
+ * `markPercent` is the mark's share of the width. Android masks all but the middle 61% of an
+ * adaptive icon.
+ */
 const ICONS = [
   { name: 'icon', size: 1024, markPercent: 64, color: champagne, background: green },
   { name: 'adaptive-icon', size: 1024, markPercent: 46, color: champagne },

@@ -51,8 +51,9 @@ runScript(async () => {
 
   const tables = findTables(await decodeFile(await readFile(filePath)));
   const table = tables.length === 1 ? tables[0] : tables.find(({ name }) => name === values.sheet);
-  if (!table)
+  if (!table) {
     throw new Error(`Choose a sheet with --sheet: ${tables.map(({ name }) => name).join(', ')}`);
+  }
 
   const answers = Object.fromEntries(values.answer.map((answer) => answer.split(/=(?=[^=]*$)/)));
   const proposal = await proposeImport(table, {

@@ -20,7 +20,10 @@ export interface WrittenBackup {
   createdAt: Timestamp;
 }
 
-/** Writes an encrypted export, then reads it back and decrypts it. Its `lastBackupAt` is its own date. */
+/**
+ * Writes an encrypted export, then reads it back and decrypts it. Its `lastBackupAt` is its own
+ * date.
+ */
 export async function writeBackupFile(
   { files, random, clock }: Pick<Services, 'files' | 'random' | 'clock'>,
   ledger: Ledger,
@@ -49,8 +52,9 @@ export async function writeBackupFile(
 
 /** Refuses a file that is too large or is not a backup, before any passphrase is requested. */
 export async function readBackupFile(file: PickedFile): Promise<Uint8Array> {
-  if (file.byteCount > MAX_BACKUP_BYTES)
+  if (file.byteCount > MAX_BACKUP_BYTES) {
     throw new UserFacingError('This file is too large. A Cupel backup is 25 MB at most.');
+  }
   const fileBytes = await file.readBytes();
   parseHeader(fileBytes);
   return fileBytes;

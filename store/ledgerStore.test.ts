@@ -11,8 +11,9 @@ jest.useFakeTimers();
 async function loadStore(damagedValuesByKey: Record<string, string> = {}) {
   const services = createStandIns();
   await writeStoredLedger(services.storage, buildLedger({ holdings: [buildHolding()] }), null);
-  for (const [key, value] of Object.entries(damagedValuesByKey))
+  for (const [key, value] of Object.entries(damagedValuesByKey)) {
     await services.storage.setItem(key, value);
+  }
   const { getState } = createLedgerStore(services);
   await getState().loadLedger();
   return { getState, ...services };

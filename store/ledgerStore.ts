@@ -21,7 +21,9 @@ export interface LedgerState {
   /** While this is set, `ledger` is not the user's data and `updateLedger` rejects. */
   loadFailure: LoadFailure | null;
   ledger: Ledger;
-  /** Increases on each `replaceLedger`, so that work begun on the previous ledger can be discarded. */
+  /**
+   * Increases on each `replaceLedger`, so that work begun on the previous ledger can be discarded.
+   */
   generation: number;
   loadLedger: () => Promise<void>;
   /** Runs `updater` inside the save queue, and resolves once its result is stored. */

@@ -44,7 +44,9 @@ function isLedgerVisible(stores: Stores): boolean {
   );
 }
 
-/** Fetches at launch, for a new currency or ledger, and on returning to a missing or stale price. */
+/**
+ * Fetches at launch, for a new currency or ledger, and on returning to a missing or stale price.
+ */
 function watchPrices(stores: Stores, { clock }: StoreServices): Unsubscribe {
   let requestedKey: string | null = null;
 
@@ -77,8 +79,9 @@ function watchReminders(stores: Stores): Unsubscribe {
       isActive(stores),
     ],
     () => {
-      if (isLedgerReady(stores.ledger.getState()))
+      if (isLedgerReady(stores.ledger.getState())) {
         void stores.reminders.getState().reconcileReminders();
+      }
     },
   );
 }

@@ -7,7 +7,8 @@ import { createLockStore } from './lockStore';
 
 /**
  * Launches the lock and plays `sequence`. A step is an `AppState` status, the result of the open
- * prompt, or a movement in seconds of both clocks (`time:60`), the wall clock or the monotonic clock.
+ * prompt, or a movement in seconds of both clocks (`time:60`), the wall clock or the monotonic
+ * clock.
  */
 async function playSequence(sequence: string, relockSeconds = 0) {
   const time = { wall: 0, monotonic: 0 };
@@ -31,10 +32,12 @@ async function playSequence(sequence: string, relockSeconds = 0) {
     if (step === 'time' || step === 'wall') time.wall += Number(seconds);
     if (step === 'time' || step === 'monotonic') time.monotonic += Number(seconds);
     if (step === 'verifyOwner') void getState().verifyOwner('Confirm');
-    if (['success', 'cancelled', 'failed'].includes(step))
+    if (['success', 'cancelled', 'failed'].includes(step)) {
       prompts.at(-1)!(step as AuthenticationResult);
-    if (['active', 'inactive', 'background'].includes(step))
+    }
+    if (['active', 'inactive', 'background'].includes(step)) {
       getState().setVisibility(step as AppVisibility);
+    }
     await waitForDelay(0);
   }
   return { promptCount: prompts.length, isLocked: getState().lock.isLocked };

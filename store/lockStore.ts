@@ -96,8 +96,9 @@ export function createLockStore({
       verifyOwner: async (promptMessage) =>
         !get().settings.lockEnabled || authenticateOwner(promptMessage),
       async updateLockSettings(changes) {
-        if (changes.lockEnabled === false && !(await get().verifyOwner('Turn off the lock')))
+        if (changes.lockEnabled === false && !(await get().verifyOwner('Turn off the lock'))) {
           return;
+        }
         const settings = { ...get().settings, ...changes };
         await writeLockSettings(secureStorage, settings);
         set({ settings });

@@ -36,8 +36,9 @@ describe('storage format 1', () => {
     const storage = createMemoryStorage();
     for (const [key, value] of Object.entries<string>(
       JSON.parse(readFixture('storage-v1.json').toString()),
-    ))
+    )) {
       await storage.setItem(key, value);
+    }
 
     expect((await readStoredLedger(storage))?.ledger).toMatchObject(expectedLedger);
   });

@@ -46,9 +46,9 @@ export function createReminderStore(
     async function applySchedule(): Promise<void> {
       const { settings } = ledgerStore.getState().ledger;
       for (const name of REMINDER_NAMES) {
-        if (settings[name])
+        if (settings[name]) {
           await notifications.scheduleNotification(buildReminder(name, settings, clock.getNow()));
-        else await notifications.cancelNotification(name);
+        } else await notifications.cancelNotification(name);
       }
     }
 

@@ -69,8 +69,9 @@ export function createSpotStore(
       getCalendarDate(clock.getNow()),
     );
     const missingCurrencies = snapshot ? getMissingRateCurrencies(snapshot) : [];
-    if (!snapshot || missingCurrencies.length === 0 || isQuoteStale(goldQuote, clock.getNow()))
+    if (!snapshot || missingCurrencies.length === 0 || isQuoteStale(goldQuote, clock.getNow())) {
       return;
+    }
 
     const goldQuotes = [goldQuote];
     for (const currency of [snapshot.currency, ...missingCurrencies]) {
@@ -100,8 +101,9 @@ export function createSpotStore(
       latestRefresh = refresh;
       set({ isRefreshing: true });
       const [result] = await Promise.allSettled([enqueueTask(() => fetchPrices(refresh))]);
-      if (refresh === latestRefresh)
+      if (refresh === latestRefresh) {
         set({ isRefreshing: false, hasFailed: result.status === 'rejected' });
+      }
     }
 
     return {

@@ -88,7 +88,10 @@ function getNumberFormat(
   return numberFormat;
 }
 
-/** A weight with fewer than two significant digits gains a decimal, or as many as keep it above zero. */
+/**
+ * A weight with fewer than two significant digits gains a decimal, or as many as keep it above
+ * zero.
+ */
 function getWeightDecimalCount(weight: number, unit: DisplayUnit): number {
   const defaultCount = WEIGHT_DECIMALS[unit];
   if (weight === 0 || weight >= 10 ** (1 - defaultCount)) return defaultCount;

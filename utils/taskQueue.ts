@@ -1,6 +1,8 @@
 export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
-/** Returns a function that runs tasks one at a time, in order. A rejection does not stop the queue. */
+/**
+ * Returns a function that runs tasks one at a time, in order. A rejection does not stop the queue.
+ */
 export function createTaskQueue(): EnqueueTask {
   let tail: Promise<unknown> = Promise.resolve();
   return (task) => {

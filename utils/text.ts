@@ -19,7 +19,10 @@ export function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
-/** Returns the key under which a dealer or location groups: letter case and outer spaces are ignored. */
+/**
+ * Returns the key under which a dealer or location groups: letter case and outer spaces are
+ * ignored.
+ */
 export function getLabelKey(label: string): string {
   return label.trim().toLowerCase();
 }

@@ -11,7 +11,10 @@ import { SAVE_FAILURE_MESSAGE, useSaveLedger } from '@/hooks/useSaveLedger';
 import { useSystemSheets } from '@/hooks/useSystemSheets';
 import type { WrittenBackup } from '@/store/backupFiles';
 
-/** The share sheet does not report a cancellation, so only the user can confirm that the file is saved. */
+/**
+ * The share sheet does not report a cancellation, so only the user can confirm that the file is
+ * saved.
+ */
 export function BackupReady({ backup }: { backup: WrittenBackup }): ReactElement {
   const { openShareSheet } = useSystemSheets();
   const saveLedger = useSaveLedger();

@@ -46,7 +46,7 @@ export function RestoreFlow({ onRestored }: { onRestored?: () => void }): ReactE
     );
   }
 
-  if (backupLedger)
+  if (backupLedger) {
     return (
       <RestoreReview
         backupLedger={backupLedger}
@@ -54,6 +54,7 @@ export function RestoreFlow({ onRestored }: { onRestored?: () => void }): ReactE
         onCancel={() => setBackupLedger(undefined)}
       />
     );
+  }
   if (decryption.progress !== null) {
     return (
       <ProgressCard

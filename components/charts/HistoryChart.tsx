@@ -26,7 +26,10 @@ interface HistoryChartProps extends Pick<TimeChartProps, 'height' | 'formatTick'
   legend?: ReactNode;
 }
 
-/** A `TimeChart` of the user's own snapshots, with its range selector and its stealth and empty states. */
+/**
+ * A `TimeChart` of the user's own snapshots, with its range selector and its stealth and empty
+ * states.
+ */
 export function HistoryChart({
   title,
   initialRange = '3M',
@@ -38,10 +41,11 @@ export function HistoryChart({
   const { snapshots, settings } = useLedger();
   const today = useToday();
   const [range, setRange] = useState(initialRange);
-  if (settings.stealth)
+  if (settings.stealth) {
     return (
       <ChartMessage icon={EyeOff} message="Chart hidden" height={height + RANGE_SELECTOR_HEIGHT} />
     );
+  }
   if (snapshots.length === 0) {
     return (
       <ChartMessage

@@ -16,16 +16,18 @@ export function YearTotalCard({
   const formatter = useFormatter();
   const { currency, giftedGain, lostGain, unknownGainCount } = total;
   const stats = [{ label: 'Proceeds', value: formatter.formatMoney(total.proceeds, currency) }];
-  if (giftedGain !== null)
+  if (giftedGain !== null) {
     stats.push({
       label: 'Gifts, counted at cost',
       value: formatter.formatGain(giftedGain, currency),
     });
-  if (lostGain !== null)
+  }
+  if (lostGain !== null) {
     stats.push({
       label: 'Lost or stolen, at cost',
       value: formatter.formatGain(lostGain, currency),
     });
+  }
   return (
     <HeadlineCard label={label} figure={formatter.formatGain(total.realisedGain, currency)}>
       {unknownGainCount > 0 && (

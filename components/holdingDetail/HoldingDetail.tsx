@@ -52,8 +52,9 @@ export function HoldingDetail({ position, onDelete }: HoldingDetailProps): React
     });
     if (!isConfirmed) return;
     onDelete();
-    if (await saveLedger((ledger) => deleteHoldings(ledger, [holding.id]), 'Holding deleted'))
+    if (await saveLedger((ledger) => deleteHoldings(ledger, [holding.id]), 'Holding deleted')) {
       navigateBack();
+    }
   }
 
   return (

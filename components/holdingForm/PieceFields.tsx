@@ -22,8 +22,9 @@ export function PieceFields({
   function selectMetal(metal: Metal): void {
     setValue('metal', metal, { shouldDirty: true });
     // Only gold is described in karats.
-    if (metal !== 'gold' && values.weight.purity.karat === '')
+    if (metal !== 'gold' && values.weight.purity.karat === '') {
       setValue('weight.purity.mode', 'fineness');
+    }
   }
 
   return (

@@ -21,8 +21,9 @@ export function ResultStep({ flow, proposal }: ImportStepProps): ReactElement {
   const holdingIds = proposal.records.holdings.map(({ id }) => id);
 
   const [undoImport, isUndoing] = useAsyncAction(async () => {
-    if (await saveLedger((ledger) => deleteHoldings(ledger, holdingIds), 'Import undone'))
+    if (await saveLedger((ledger) => deleteHoldings(ledger, holdingIds), 'Import undone')) {
       flow.setStep({ name: 'file' });
+    }
   }, SAVE_FAILURE_MESSAGE);
 
   return (

@@ -36,8 +36,9 @@ export function ReviewStep({ flow, draft, proposal }: ImportStepProps): ReactEle
   const { rows } = lists[listIndex];
 
   const [saveRecords, isSaving] = useAsyncAction(async () => {
-    if (await saveLedger((ledger) => upsertRecords(ledger, records), 'Added to your ledger'))
+    if (await saveLedger((ledger) => upsertRecords(ledger, records), 'Added to your ledger')) {
       flow.setStep({ name: 'result', draft, proposal });
+    }
   }, SAVE_FAILURE_MESSAGE);
 
   return (

@@ -8,7 +8,9 @@ import { navigateBack } from '@/hooks/navigation';
 import { useSettings } from '@/hooks/useLedger';
 import { useSaveSettings } from '@/hooks/useSaveLedger';
 
-/** Withholds a form filled with stored values, which cannot be masked, until stealth mode is off. */
+/**
+ * Withholds a form filled with stored values, which cannot be masked, until stealth mode is off.
+ */
 export function StealthGate({ children }: PropsWithChildren): ReactNode {
   const saveSettings = useSaveSettings();
   if (!useSettings().stealth) return children;

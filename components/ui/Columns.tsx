@@ -9,7 +9,9 @@ interface ColumnsProps extends PropsWithChildren {
   minimumWidth?: number;
 }
 
-/** Lays out `children` in equal columns, which stack when the width or the text size requires it. */
+/**
+ * Lays out `children` in equal columns, which stack when the width or the text size requires it.
+ */
 export function Columns({ minimumWidth = 132, children }: ColumnsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (

@@ -45,8 +45,9 @@ function DatePrompt({
     if (date !== value) onChange(date);
   }
 
-  if (datePickerPresentation === 'dialog')
+  if (datePickerPresentation === 'dialog') {
     return <DatePicker {...pickerProps} onChange={submitDate} />;
+  }
 
   const picker = (
     <>

@@ -16,7 +16,10 @@ const CACHED_QUOTE_AGE_MS = 2 * 60 * 60_000;
 
 export type DailyPrices = Omit<DailySnapshot, 'totalValue' | 'fineOzt'>;
 
-/** Returns `dayCount` days of GBP prices that end yesterday: a random walk back from the fake prices. */
+/**
+ * Returns `dayCount` days of GBP prices that end yesterday: a random walk back from the fake
+ * prices.
+ */
 export function generateDailyPrices(
   dayCount: number,
   now: Date,

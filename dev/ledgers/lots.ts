@@ -121,8 +121,9 @@ export function buildLotRecords(lots: Lot[], days: DailyPrices[]): LedgerRecords
       updatedAt: day.recordedAt,
     };
     records.holdings.push(holding);
-    if (purchase)
+    if (purchase) {
       records.purchases.push({ id: createId(), ...buildLotPurchase(purchase, holding, day) });
+    }
     if (disposal) {
       const disposalDay = days[days.length - disposal.ageDays];
       records.disposals.push({

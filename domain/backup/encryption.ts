@@ -19,7 +19,10 @@ import {
 export const BACKUP_COST: ScryptCost = { logN: 15, r: 8, p: 3 };
 
 const KEY_LENGTH = 32;
-/** Each yield waits for the next frame, so scrypt's default of 10 ms would nearly double its duration. */
+/**
+ * Each yield waits for the next frame, so scrypt's default of 10 ms would nearly double its
+ * duration.
+ */
 const YIELD_INTERVAL_MS = 80;
 
 /** `onProgress` receives a fraction from 0 to 1, and cancels the derivation by throwing. */
@@ -45,7 +48,9 @@ export function encryptLedger(ledger: Ledger, header: BackupHeader, key: Uint8Ar
   return concatBytes(headerBytes, cipher.encrypt(utf8ToBytes(JSON.stringify(ledger))));
 }
 
-/** Throws a `UserFacingError` unless `fileBytes` authenticate under `key` and hold a valid ledger. */
+/**
+ * Throws a `UserFacingError` unless `fileBytes` authenticate under `key` and hold a valid ledger.
+ */
 export function decryptLedger(fileBytes: Uint8Array, key: Uint8Array): Ledger {
   const { nonce } = parseHeader(fileBytes);
   try {

@@ -38,8 +38,9 @@ function isCostAllowed(cost: ScryptCost): boolean {
 
 /** Throws a `UserFacingError` if `fileBytes` cannot be a backup that this version reads. */
 export function parseHeader(fileBytes: Uint8Array): BackupHeader {
-  if (!equalBytes(fileBytes.subarray(0, MAGIC.length), MAGIC))
+  if (!equalBytes(fileBytes.subarray(0, MAGIC.length), MAGIC)) {
     throw new UserFacingError("This file isn't a Cupel backup.");
+  }
 
   const [formatVersion, logN, r, p] = fileBytes.subarray(MAGIC.length, SALT_OFFSET);
   if (formatVersion > FORMAT_VERSION) {

@@ -8,8 +8,8 @@ const BYTE_ORDER_MARK = '\uFEFF';
 const WEIGHT_DECIMAL_COUNT = 6;
 
 /**
- * Text that a spreadsheet would evaluate, or would convert to a number and lose digits from. Leading
- * apostrophes are part of the pattern, so that adding one can always be reversed.
+ * Text that a spreadsheet would evaluate, or would convert to a number and lose digits from.
+ * Leading apostrophes are part of the pattern, so that adding one can always be reversed.
  */
 const UNSAFE_TEXT = /^'*([=+\-@\t\r]|0\d+$|\d{12,}$)/;
 

@@ -42,7 +42,7 @@ export function getAvailableQuantity(context: DisposalFormContext): number {
 
 export function buildDisposalValues(context: DisposalFormContext): DisposalValues {
   const original = findOriginal(context);
-  if (!original)
+  if (!original) {
     return {
       type: 'sold',
       date: context.today,
@@ -50,6 +50,7 @@ export function buildDisposalValues(context: DisposalFormContext): DisposalValue
       proceeds: '',
       currency: context.displayCurrency,
     };
+  }
   const { type, date, quantity, proceeds, currency } = original;
   return {
     type,
@@ -81,7 +82,10 @@ function getCostCurrency({
     : displayCurrency;
 }
 
-/** Returns the schema for `values`. A type without proceeds hides and ignores `proceeds` and `currency`. */
+/**
+ * Returns the schema for `values`. A type without proceeds hides and ignores `proceeds` and
+ * `currency`.
+ */
 export function createDisposalFormSchema(
   values: DisposalValues,
   context: DisposalFormContext,

@@ -76,7 +76,9 @@ export function createPastDateSchema(
   );
 }
 
-/** Parses a field whose schema depends on other fields, and reports its errors under `fieldName`. */
+/**
+ * Parses a field whose schema depends on other fields, and reports its errors under `fieldName`.
+ */
 export function parseDependentField<Output>(
   schema: TextSchema<Output>,
   text: string,

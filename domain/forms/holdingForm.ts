@@ -49,7 +49,10 @@ function findLinkedItem(
   return item && matchesCatalogueItem(piece, item) ? item : undefined;
 }
 
-/** Returns the schema for `values`. It depends on them, since a purchase is read with the lot's metal and quantity. */
+/**
+ * Returns the schema for `values`. It depends on them, since a purchase is read with the lot's
+ * metal and quantity.
+ */
 export function createHoldingFormSchema(
   values: HoldingValues,
   context: HoldingFormContext,

@@ -54,7 +54,10 @@ export interface PurchaseContext extends FormContext {
 
 type PurchaseDay = Pick<PurchaseValues, 'date' | 'currency'>;
 
-/** Returns the stored spot while its date, metal and currency are unchanged, or else the day's snapshot's. */
+/**
+ * Returns the stored spot while its date, metal and currency are unchanged, or else the day's
+ * snapshot's.
+ */
 export function findRecordedSpot(
   { date, currency }: PurchaseDay,
   { metal, original, snapshots }: Omit<PurchaseContext, 'quantity'>,
@@ -88,7 +91,10 @@ function resolveSpot(
   return recordedSpot === null ? {} : { spotAtPurchase: recordedSpot, spotSource: 'recorded' };
 }
 
-/** The form does not display a cost typed under another display currency. It holds until the cost changes. */
+/**
+ * The form does not display a cost typed under another display currency. It holds until the cost
+ * changes.
+ */
 function resolveConvertedCost(
   typedCost: MinorUnits | undefined,
   draft: PurchaseDraft,

@@ -41,8 +41,9 @@ function createScrapPuritySchema(metal: Metal): z.ZodType<Purity> {
 
 /** A line without weights is blank, which is not an error. */
 export function parseScrapLine(values: ScrapLineValues, region: Region): ScrapLineResult {
-  if (values.grossWeight.trim() === '' && values.stoneGrams.trim() === '')
+  if (values.grossWeight.trim() === '' && values.stoneGrams.trim() === '') {
     return { piece: null, error: null };
+  }
   const puritySchema = createNumberField(region, createScrapPuritySchema(values.metal));
   const result = createWeightSchema(region, puritySchema).safeParse({ ...values, weightUnit: 'g' });
   if (result.success) return { piece: { ...result.data, metal: values.metal }, error: null };

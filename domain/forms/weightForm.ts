@@ -56,7 +56,10 @@ export function createPuritySchema(region: Region): z.ZodType<Purity> {
     );
 }
 
-/** Reads `WeightValues`. The scrap calculator, which has one purity field, passes its own `puritySchema`. */
+/**
+ * Reads `WeightValues`. The scrap calculator, which has one purity field, passes its own
+ * `puritySchema`.
+ */
 export function createWeightSchema(
   region: Region,
   puritySchema = createPuritySchema(region),

@@ -56,8 +56,9 @@ export function matchCatalogueItem(
   if (
     tokens.every((token) => METAL_TOKENS.includes(token)) ||
     (!metal && tokens.includes('buffalo'))
-  )
+  ) {
     return undefined;
+  }
 
   const candidates = entries.filter(
     ({ item, allTokens }) =>
@@ -81,7 +82,9 @@ export function matchCatalogueItem(
   return matches.length === 1 ? matches[0].item : undefined;
 }
 
-/** Finds the alloy coin, such as a Krugerrand, whose fine weight a row gives as its gross weight. */
+/**
+ * Finds the alloy coin, such as a Krugerrand, whose fine weight a row gives as its gross weight.
+ */
 export function findNominalWeightItem(
   name: string,
   metal: Metal,

@@ -19,10 +19,12 @@ function resemblesField(
 ): boolean {
   const { header, currencies, basis, unit } = columns[columnIndex];
   const texts = rows.map(({ cells }) => String(cells[columnIndex] ?? '')).filter(Boolean);
-  if (texts.length === 0 || unit || /value|worth|melt|gain|premium|wert|%/i.test(header))
+  if (texts.length === 0 || unit || /value|worth|melt|gain|premium|wert|%/i.test(header)) {
     return false;
-  if (field === 'price')
+  }
+  if (field === 'price') {
     return basis !== undefined || currencies !== undefined || texts.some(findCurrencyCandidates);
+  }
   return field === 'quantity' && texts.every((text) => /^\d{1,3}$/.test(text));
 }
 
@@ -34,7 +36,8 @@ function listCandidates(table: Table, field: ChosenField): number[] {
       (index) => !mappedIndexes.includes(index) && resemblesField(table, index, field),
     );
   }
-  // Columns that each state their unit or basis give one figure in several ways, so any of them serves.
+  // Columns that each state their unit or basis give one figure in several ways, so any of
+  // them serves.
   const indexes = findMatchingColumns(columns, field);
   const areEquivalent =
     indexes.every((index) => columns[index].unit) || indexes.every((index) => columns[index].basis);
@@ -43,7 +46,10 @@ function listCandidates(table: Table, field: ChosenField): number[] {
     : [];
 }
 
-/** Returns the default mapping, after asking about each figure whose column the headers leave in doubt. */
+/**
+ * Returns the default mapping, after asking about each figure whose column the headers leave in
+ * doubt.
+ */
 export function chooseColumns(table: Table, getAnswer: QuestionLog['getAnswer']): Mapping {
   const mapping = { ...table.defaultMapping };
   for (const field of Object.keys(PROMPTS) as ChosenField[]) {

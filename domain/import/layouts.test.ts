@@ -67,7 +67,7 @@ describe('a column in doubt', () => {
 
 describe('a row that could be misread', () => {
   it.each([
-    { 'Qty sold': '5' },
+    { Qty: '20', 'Qty sold': '5' },
     { 'Order status': 'Cancelled' },
     { Type: 'Sell' },
     { Name: 'Bar SOLD' },

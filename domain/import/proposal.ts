@@ -5,7 +5,7 @@ import { UserFacingError } from '@/utils/errors';
 
 import { chooseColumns } from './columnChoices';
 import type { Mapping } from './fields';
-import { createQuestionLog, isAnswered, type Answers, type Question } from './questions';
+import { createQuestionLog, type Answers, type Question } from './questions';
 import { createRowHasher } from './rowHashes';
 import { readRecords } from './rows/records';
 import { createRowCheck } from './rows/rowCheck';
@@ -26,7 +26,9 @@ export interface Proposal {
   mapping: Mapping;
   /** Every question that the table raises, answered or not. */
   questions: Question[];
-  /** False while a question is unanswered. The lists below are then empty, so no guess can be saved. */
+  /**
+   * False while a question is unanswered. The lists below are then empty, so no guess can be saved.
+   */
   isComplete: boolean;
   records: LedgerRecords;
   duplicateRows: OmittedRow[];
@@ -119,8 +121,9 @@ export async function proposeImport(table: Table, options: ProposalOptions): Pro
 
   // The rows' own questions depend on the columns, so they wait until those are chosen.
   const lists = isComplete() ? await readRows(context, options) : createEmptyLists();
-  if (!isComplete())
+  if (!isComplete()) {
     return { mapping, questions: listQuestions(), isComplete: false, ...createEmptyLists() };
+  }
   if (ledger.holdings.length + lists.records.holdings.length > MAX_HOLDING_COUNT) {
     throw new UserFacingError(
       'These rows would take your ledger past its limit of 20,000 holdings.',

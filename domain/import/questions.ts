@@ -24,7 +24,9 @@ export interface Question {
   options: Option<string>[];
 }
 
-/** Option values by question id. An entry under a bare `QuestionKind` answers it for every column. */
+/**
+ * Option values by question id. An entry under a bare `QuestionKind` answers it for every column.
+ */
 export type Answers = Record<string, string>;
 
 export function getQuestionId({ kind, column }: Pick<Question, 'kind' | 'column'>): string {
@@ -36,8 +38,8 @@ export interface QuestionLog {
   listQuestions: () => Question[];
   isComplete: () => boolean;
   /**
-   * Returns the answer, and records the question when it is first raised. Without an answer it returns
-   * the first option, so that reading continues and finds the other questions.
+   * Returns the answer, and records the question when it is first raised. Without an answer it
+   * returns the first option, so that reading continues and finds the other questions.
    */
   getAnswer: <Value extends string>(
     kind: QuestionKind,

@@ -23,9 +23,10 @@ const IDENTIFYING_FIELDS: Field[] = [
 ];
 
 /**
- * Returns a function that gives each row of `table`, taken in order, its `importHash`. Identical rows
- * are numbered, so each is its own holding. Market values are left out, because they change between
- * exports, as does a price that another app converts. Stored hashes depend on this definition.
+ * Returns a function that gives each row of `table`, taken in order, its `importHash`. Identical
+ * rows are numbered, so each is its own holding. Market values are left out, because they change
+ * between exports, as does a price that another app converts. Stored hashes depend on this
+ * definition.
  */
 export function createRowHasher({ format, defaultMapping }: Table): (row: SheetRow) => string {
   const fields: Field[] = format ? IDENTIFYING_FIELDS : [...IDENTIFYING_FIELDS, 'price'];

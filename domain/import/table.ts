@@ -55,7 +55,10 @@ function applyFormat(
   return { columns, defaultMapping };
 }
 
-/** Splits `rows` at each header that differs from the one before it. Each part starts with its header. */
+/**
+ * Splits `rows` at each header that differs from the one before it. Each part starts with its
+ * header.
+ */
 function splitAtHeaders(rows: SheetRow[]): SheetRow[][] {
   const firstHeaderRow =
     greatest(rows.slice(0, HEADER_SEARCH_ROW_COUNT), ({ cells }) =>
@@ -104,8 +107,9 @@ export function findTables(sheets: Sheet[]): Table[] {
       ),
     )
     .filter(({ rows }) => rows.length > 0);
-  if (tables.length === 0)
+  if (tables.length === 0) {
     throw new UserFacingError('This file has no rows under its column headings.');
+  }
   if (tables.some(({ rows }) => rows.length > MAX_HOLDING_COUNT)) {
     throw new UserFacingError(
       'This file has too many rows. A ledger can have 20,000 holdings at most.',

@@ -10,14 +10,17 @@ function groupInseparableRows(rows: TableRow[]): TableRow[][] {
   const groups: TableRow[][] = [];
   rows.forEach((row, index) => {
     const isTotal = row.type === 'subtotal' || row.type === 'grand-total';
-    if (index > 0 && (isTotal || rows[index - 1].type === 'heading'))
+    if (index > 0 && (isTotal || rows[index - 1].type === 'heading')) {
       groups[groups.length - 1].push(row);
-    else groups.push([row]);
+    } else groups.push([row]);
   });
   return groups;
 }
 
-/** Divides `rows` into pages. The first page also holds an introduction of `introductionHeight` points. */
+/**
+ * Divides `rows` into pages. The first page also holds an introduction of `introductionHeight`
+ * points.
+ */
 export function paginateRows(rows: TableRow[], introductionHeight: number): TableRow[][] {
   const pages: TableRow[][] = [[]];
   let usedHeight = introductionHeight;

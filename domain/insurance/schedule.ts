@@ -37,7 +37,9 @@ export interface Schedule {
   /** The held positions, most valuable first. */
   positions: Position[];
   totals: Totals;
-  /** Holdings left out of a past date because they have no purchase date and were recorded later. */
+  /**
+   * Holdings left out of a past date because they have no purchase date and were recorded later.
+   */
   undatedCount: number;
 }
 

@@ -86,7 +86,10 @@ function renderRow({ type, titleLines, detailLines, figures }: TableRow): string
   return `<tbody class="${type}"><tr><td>${titleHtml}</td><td>${figures.join('</td><td>')}</td></tr>${detailsHtml.join('')}</tbody>`;
 }
 
-/** Returns the document that is both previewed and printed. WebKit repeats no table header, so each page has its own table. */
+/**
+ * Returns the document that is both previewed and printed. WebKit repeats no table header, so each
+ * page has its own table.
+ */
 export function renderSchedule(
   schedule: Schedule,
   formatters: ScheduleFormatters,

@@ -16,8 +16,9 @@ function estimateWidth(text: string): number {
  * code gives each row a known height on every print engine.
  */
 export function wrapText(text: string, maxWidth: number): string[] {
-  if (text.length * WIDE_WIDTH <= maxWidth || estimateWidth(text) <= maxWidth)
+  if (text.length * WIDE_WIDTH <= maxWidth || estimateWidth(text) <= maxWidth) {
     return text === '' ? [] : [text];
+  }
 
   const words = text.match(/\S+\s?/g) ?? [];
   const lines = [''];

@@ -50,8 +50,9 @@ function checkIosProject(directory: string): void {
 
 /** Generates the native projects in `directory`, and checks their permissions and backup flags. */
 export function checkNativeProjects(directory: string): void {
-  for (const name of PREBUILD_INPUTS)
+  for (const name of PREBUILD_INPUTS) {
     cpSync(path.join(PROJECT_DIRECTORY, name), path.join(directory, name), { recursive: true });
+  }
   symlinkSync(
     path.join(PROJECT_DIRECTORY, 'node_modules'),
     path.join(directory, 'node_modules'),

@@ -45,6 +45,7 @@ export async function scrubChart(page: Page): Promise<void> {
 export async function playScene(page: Page, { url, steps = [] }: Scene): Promise<void> {
   await page.goto(url);
   await page.getByRole('heading').first().waitFor();
-  for (const step of steps)
+  for (const step of steps) {
     await (typeof step === 'function' ? step(page) : pressControls(page, step));
+  }
 }

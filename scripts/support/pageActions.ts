@@ -13,8 +13,9 @@ export async function pressControls(page: Page, ...names: (string | RegExp)[]): 
 }
 
 export async function fillFields(page: Page, textsByLabel: Record<string, string>): Promise<void> {
-  for (const [label, text] of Object.entries(textsByLabel))
+  for (const [label, text] of Object.entries(textsByLabel)) {
     await page.getByLabel(label, { exact: true }).last().fill(text);
+  }
 }
 
 export async function chooseFile(page: Page, controlName: string, filePath: string): Promise<void> {

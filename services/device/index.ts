@@ -18,7 +18,9 @@ const appConfigSchema = z.object({
   extra: z.object({ spotBaseUrl: z.string().startsWith('https://') }),
 });
 
-/** `namespace` prefixes every stored key and file. Changing its default would hide released data. */
+/**
+ * `namespace` prefixes every stored key and file. Changing its default would hide released data.
+ */
 export function createDeviceServices(namespace = 'cupel'): Services {
   const { version, extra } = appConfigSchema.parse(Constants.expoConfig);
   return {

@@ -12,7 +12,8 @@ function isCancellation(error: unknown): boolean {
 
 export const devicePrinter: Printer = {
   async createPdf(html, fileName) {
-    // The PDF is taken as base64 because Expo Go denies access to the directory that it is written in.
+    // The PDF is taken as base64 because Expo Go denies access to the directory that it is
+    // written in.
     const { base64 } = await printToFileAsync({
       html,
       base64: true,

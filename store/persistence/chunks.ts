@@ -5,7 +5,9 @@ function isHighSurrogate(codeUnit: number): boolean {
   return codeUnit >= 0xd800 && codeUnit <= 0xdbff;
 }
 
-/** Splits `text` without separating a surrogate pair, whose halves would not survive UTF-8 encoding. */
+/**
+ * Splits `text` without separating a surrogate pair, whose halves would not survive UTF-8 encoding.
+ */
 export function splitIntoChunks(text: string): string[] {
   const chunks: string[] = [];
   let startIndex = 0;

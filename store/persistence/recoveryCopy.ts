@@ -5,7 +5,9 @@ import { timestampSchema, type Timestamp } from '@/types/primitives';
 
 import { parseVersionedJson, STORAGE_FORMAT_VERSION } from './manifest';
 
-/** A second copy of the ledger, kept because AsyncStorage resets itself when it cannot be opened. */
+/**
+ * A second copy of the ledger, kept because AsyncStorage resets itself when it cannot be opened.
+ */
 export interface RecoveryCopy {
   ledger: Ledger;
   savedAt: Timestamp;

@@ -22,8 +22,9 @@ class Entry {
 
   delete() {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
-    for (const uri of contentsByUri.keys())
+    for (const uri of contentsByUri.keys()) {
       if (`${uri}/`.startsWith(`${this.uri}/`)) contentsByUri.delete(uri);
+    }
   }
 }
 

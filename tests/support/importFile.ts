@@ -28,7 +28,10 @@ export async function importFile(
   };
 }
 
-/** Imports one row of pure gold, with `cellsByHeader` added. An undefined cell removes a default column. */
+/**
+ * Imports one row of pure gold, with `cellsByHeader` added. An undefined cell removes a default
+ * column.
+ */
 export function importRow(
   cellsByHeader: Record<string, string | undefined>,
   answers: Answers = {},

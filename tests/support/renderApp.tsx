@@ -22,7 +22,10 @@ interface RenderAppOptions {
   now?: Date;
 }
 
-/** Starts the real routes with stand-ins. Passing the `services` of an earlier render restarts the app. */
+/**
+ * Starts the real routes with stand-ins. Passing the `services` of an earlier render restarts the
+ * app.
+ */
 export async function renderApp({
   url = '/',
   ledger,

@@ -1,4 +1,5 @@
-// Run by timeZones.test.ts in a child process, because a process cannot change its time zone under Jest.
+// Run by timeZones.test.ts in a child process, because a process cannot change its time zone
+// under Jest.
 import { getYearLabel } from '@/domain/disposalLog';
 import {
   addCalendarDays,

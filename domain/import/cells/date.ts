@@ -52,8 +52,9 @@ function buildUnambiguousReadings(date: CalendarDate | undefined): DateReadings 
 
 export function parseDateCell(cell: Cell, today: CalendarDate): DateReadings {
   const text = String(cell).slice(0, MAX_CELL_LENGTH).toLowerCase().replace(TIME_OF_DAY, '');
-  if (EXCEL_SERIAL.test(text))
+  if (EXCEL_SERIAL.test(text)) {
     return buildUnambiguousReadings(addCalendarDays(EXCEL_EPOCH, Number.parseInt(text, 10)));
+  }
 
   const numbers = /^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
   const [first = '', second, third] = numbers;

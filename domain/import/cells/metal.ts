@@ -17,7 +17,9 @@ export function isImitation(text: string): boolean {
   return COATING.test(text) || BASE_ALLOY.test(text);
 }
 
-/** Returns the precious metal that `text` names by word, symbol or code, if there is exactly one. */
+/**
+ * Returns the precious metal that `text` names by word, symbol or code, if there is exactly one.
+ */
 export function findMetal(text: string): Metal | undefined {
   const metals = METALS.filter((metal) => METAL_PATTERNS[metal].test(text));
   return metals.length === 1 ? metals[0] : undefined;

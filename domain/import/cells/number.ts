@@ -3,7 +3,9 @@ import type { Cell } from '../sheet';
 /** Bounds the work of the regular expressions below. */
 const MAX_CELL_LENGTH = 60;
 
-/** The value of a cell under each decimal mark. A mark under which it is not a number has no entry. */
+/**
+ * The value of a cell under each decimal mark. A mark under which it is not a number has no entry.
+ */
 export type NumberReadings = { point?: number; comma?: number };
 
 export interface NumberCell {
@@ -33,8 +35,9 @@ function readDigits(text: string, sign: number): NumberReadings {
 }
 
 export function parseNumberCell(cell: Cell): NumberCell {
-  if (typeof cell === 'number' || /^\d+$/.test(cell))
+  if (typeof cell === 'number' || /^\d+$/.test(cell)) {
     return { readings: { point: Number(cell), comma: Number(cell) }, affix: '' };
+  }
 
   // The space keeps "1½" from becoming "11/2".
   const text = cell.replace(

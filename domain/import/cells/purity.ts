@@ -27,7 +27,10 @@ function convertPercentage(percentage: number): Purity | undefined {
   return percentage <= 100 ? { fineness: Number(`${percentage}e-2`) } : undefined;
 }
 
-/** A bare number above 1 is a karat up to 24, a percentage from 25 to 100, and a hallmark above that. */
+/**
+ * A bare number above 1 is a karat up to 24, a percentage from 25 to 100, and a hallmark above
+ * that.
+ */
 export function parsePurityCell(cell: Cell, metal: Metal): Purity | undefined {
   const text = String(cell)
     .replace(/\/\s*1000|[()]/g, ' ')
@@ -35,8 +38,9 @@ export function parsePurityCell(cell: Cell, metal: Metal): Purity | undefined {
     .trim();
   if (/[a-z]/i.test(text.replace(PURITY_WORDS, ''))) return undefined;
   const value = getUngroupedReading(parseNumberCell(text).readings);
-  if (value === undefined)
+  if (value === undefined) {
     return metal === 'silver' && /sterling/i.test(text) ? { fineness: 0.925 } : undefined;
+  }
   if (value <= 0) return undefined;
   if (KARAT_MARK.test(text)) return convertKarat(value, metal);
   if (text.includes('%')) return convertPercentage(value);

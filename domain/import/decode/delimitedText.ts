@@ -12,7 +12,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const ENCODINGS = ['ASCII', 'UTF-8', 'UTF-16LE', 'UTF-16BE', 'ISO-8859-1', 'windows-1252'];
 const SAMPLE_BLOCK_BYTES = 4096;
 
-/** chardet takes 10 s per megabyte without a JIT, so it reads only the blocks at the first non-ASCII byte. */
+/**
+ * chardet takes 10 s per megabyte without a JIT, so it reads only the blocks at the first non-ASCII
+ * byte.
+ */
 function decodeText(bytes: Uint8Array): string {
   const byteIndex = Math.max(
     0,
@@ -31,7 +34,10 @@ function decodeText(bytes: Uint8Array): string {
   return text;
 }
 
-/** The delimiter is the one that yields the best header, which title rows and decimal commas cannot mislead. */
+/**
+ * The delimiter is the one that yields the best header, which title rows and decimal commas cannot
+ * mislead.
+ */
 function findDelimiter(text: string): string | undefined {
   return greatest(DELIMITERS, (delimiter) => {
     const { data } = Papa.parse<string[]>(text, {
@@ -52,8 +58,9 @@ export function decodeDelimitedText(bytes: Uint8Array): Sheet {
     newline: '\n',
     step({ data, errors }) {
       // A quoting error merges the rows that follow it, so nothing after it can be trusted.
-      if (errors.length > 0)
+      if (errors.length > 0) {
         throw new UserFacingError(`Line ${lineNumber} has an unmatched quotation mark.`);
+      }
       rows.push({ lineNumber, cells: data.map((cell) => cell.trim()) });
       lineNumber += data.join('').split('\n').length;
     },

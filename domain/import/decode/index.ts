@@ -17,8 +17,9 @@ const REFUSALS_BY_SIGNATURE = {
 };
 
 export function assertImportSize(byteCount: number): void {
-  if (byteCount > MAX_IMPORT_BYTES)
+  if (byteCount > MAX_IMPORT_BYTES) {
     throw new UserFacingError('This file is too large. An import can be 10 MB at most.');
+  }
 }
 
 /** Identifies the file by its content and returns its sheets that have rows. */

@@ -8,17 +8,21 @@ import { hasContent, type Cell, type Sheet } from '../sheet';
 
 const MAX_UNPACKED_BYTES = 60 * BYTES_PER_MEGABYTE;
 
-/** read-excel-file inflates a large entry in a `Worker`, which Hermes lacks, so it gets a stored archive. */
+/**
+ * read-excel-file inflates a large entry in a `Worker`, which Hermes lacks, so it gets a stored
+ * archive.
+ */
 function removeCompression(bytes: Uint8Array): Uint8Array {
   let unpackedByteCount = 0;
 
   function shouldUnpack({ name, originalSize }: UnzipFileInfo): boolean {
     if (!/\.(xml|rels)$/.test(name)) return false;
     unpackedByteCount += originalSize;
-    if (unpackedByteCount > MAX_UNPACKED_BYTES)
+    if (unpackedByteCount > MAX_UNPACKED_BYTES) {
       throw new UserFacingError(
         'This workbook unpacks to more than 60 MB. Save just its list of holdings as CSV.',
       );
+    }
     return true;
   }
 

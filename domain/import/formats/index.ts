@@ -12,7 +12,9 @@ function getHeaderKey(header: string): string {
   return header.toLowerCase().replace(/\((?!ozt)[a-z]{3}\)|[\s_]/g, '');
 }
 
-/** Returns the index of the first `header`, ignoring case, spaces and a currency such as "(USD)". */
+/**
+ * Returns the index of the first `header`, ignoring case, spaces and a currency such as "(USD)".
+ */
 export function getHeaderIndex(headers: string[], header: string): number {
   return headers.map(getHeaderKey).indexOf(getHeaderKey(header));
 }

@@ -15,7 +15,10 @@ export interface KnownFormat {
   answers?: Answers;
   /** True if a price of zero is a purchase rather than a missing price. */
   isZeroPriceValid?: boolean;
-  /** True if numbers never have a thousands separator, whichever decimal mark a spreadsheet gave them. */
+  /**
+   * True if numbers never have a thousands separator, whichever decimal mark a spreadsheet gave
+   * them.
+   */
   hasUngroupedNumbers?: boolean;
   /** Skips a row whose lower-case text under `header` has a reason in `reasonsByText`. */
   skipRule?: { header: string; reasonsByText: Map<string, string> };

@@ -40,7 +40,10 @@ function readStatus(row: Row, quantity: number): DisposalType | 'held' | undefin
   );
 }
 
-/** Returns the disposal of the whole row, or null if it is held. A sale date or proceeds imply a sale. */
+/**
+ * Returns the disposal of the whole row, or null if it is held. A sale date or proceeds imply a
+ * sale.
+ */
 export function readDisposal(
   row: Row,
   quantity: number,
@@ -53,8 +56,9 @@ export function readDisposal(
   if (!status && !date && !amount?.value) return null;
 
   const type = status ?? 'sold';
-  if (!date)
+  if (!date) {
     throw new SkippedRowError('It is no longer held, and has no sale date for the disposal log.');
+  }
   if (purchase?.date && date < purchase.date) rejectCell(row, 'saleDate', 'is before the purchase');
   if (!DISPOSAL_TYPES_WITH_PROCEEDS.includes(type)) {
     return {
@@ -65,8 +69,9 @@ export function readDisposal(
       currency: purchase?.currency ?? row.context.displayCurrency,
     };
   }
-  if (!amount)
+  if (!amount) {
     throw new SkippedRowError('It is no longer held, and has no proceeds for the disposal log.');
+  }
 
   const currencyField = readCell(row, 'saleCurrency') === undefined ? 'currency' : 'saleCurrency';
   const proceeds = convertToMinorUnits(

@@ -45,8 +45,9 @@ function chooseReading<Format extends string, Value>(
   if (first === undefined || second === undefined || first === second) return first ?? second;
 
   const { formatsByField, getAnswer } = row.context;
-  if (!formatsByField.has(field))
+  if (!formatsByField.has(field)) {
     formatsByField.set(field, inferColumnFormat(row, field, ambiguity));
+  }
   const { header } = getColumn(row, field);
   const format =
     formatsByField.get(field) ??

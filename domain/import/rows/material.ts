@@ -33,8 +33,9 @@ export function findRowMetal(row: Row, name: string): Metal | undefined {
   const formText = readText(row, 'form') ?? '';
   const purityText = readText(row, 'purity') ?? '';
   const section = row.section ?? '';
-  if ([name, formText, section].some((text) => BASE_METAL.test(text)))
+  if ([name, formText, section].some((text) => BASE_METAL.test(text))) {
     throw new SkippedRowError('It is a base metal.');
+  }
 
   const namedMetal = findMetal(formText) ?? findMetal(purityText) ?? findMetalInName(name);
   if (namedMetal) return namedMetal;
@@ -68,12 +69,16 @@ function readPurityField(row: Row, field: 'karat' | 'purity', metal: Metal): Pur
     : (parsePurityCell(cell, metal) ?? rejectCell(row, field, `isn't a purity of ${metal}`));
 }
 
-/** Without a purity cell, the metal cell or the name can hold it, as in "Silver (.500)" or "9ct chain". */
+/**
+ * Without a purity cell, the metal cell or the name can hold it, as in "Silver (.500)" or "9ct
+ * chain".
+ */
 export function readPurity(row: Row, name: string, metal: Metal): Purity | undefined {
   const karatPurity = readPurityField(row, 'karat', metal);
   const purity = readPurityField(row, 'purity', metal);
-  if (karatPurity && purity && !arePuritiesClose(karatPurity, purity))
+  if (karatPurity && purity && !arePuritiesClose(karatPurity, purity)) {
     rejectCell(row, 'karat', 'disagrees with the purity');
+  }
   // Any text after the first bracket lists the rest of the alloy.
   const [composition] = (readText(row, 'metal') ?? '').split(')');
   return (

@@ -46,8 +46,9 @@ export function getBasis(row: Row, field: Field, quantity: number): Basis {
 
 /** The unit comes from the cell, the unit column or the header, or else by asking. */
 function getWeightUnit(row: Row, field: Field, affix: string): SheetWeightUnit {
-  if (affix !== '')
+  if (affix !== '') {
     return findWeightUnit(affix) ?? rejectCell(row, field, "isn't in g, kg, ozt or dwt");
+  }
   const { unit, header } = getColumn(row, field);
   // The unit column describes the main weight, so it does not override another weight's header.
   if (unit && field !== 'grossWeight') return unit;
@@ -93,7 +94,9 @@ export interface Amount {
   currencies: readonly Currency[];
 }
 
-/** A currency in the cell overrides the header's, except that the header can say which "$" is meant. */
+/**
+ * A currency in the cell overrides the header's, except that the header can say which "$" is meant.
+ */
 export function readAmount(row: Row, field: Field): Amount | undefined {
   const number = readNumber(row, field);
   if (!number) return undefined;
@@ -101,10 +104,12 @@ export function readAmount(row: Row, field: Field): Amount | undefined {
   const cellCurrencies =
     number.affix === '' ? headerCurrencies : (findCurrencyCandidates(number.affix) ?? []);
   // A suffix such as "k", "/g" or "each" would change the amount's meaning.
-  if (/\/|\b(k|m|per|each|ea|total)\b/i.test(number.affix))
+  if (/\/|\b(k|m|per|each|ea|total)\b/i.test(number.affix)) {
     rejectCell(row, field, "isn't a plain amount");
-  if (cellCurrencies.length === 0)
+  }
+  if (cellCurrencies.length === 0) {
     rejectCell(row, field, "isn't in a currency that Cupel supports");
+  }
   const sharedCurrencies = cellCurrencies.filter((currency) => headerCurrencies.includes(currency));
   return {
     value: number.value,
@@ -122,11 +127,13 @@ export function resolveCurrency(
   const cell = readCell(row, currencyField);
   const rowCurrencies =
     cell === undefined ? CURRENCIES : (findCurrencyCandidates(String(cell)) ?? []);
-  if (rowCurrencies.length === 0)
+  if (rowCurrencies.length === 0) {
     rejectCell(row, currencyField, "isn't a currency that Cupel supports");
+  }
   const currencies = amount.currencies.filter((currency) => rowCurrencies.includes(currency));
-  if (currencies.length === 0)
+  if (currencies.length === 0) {
     rejectCell(row, currencyField, "disagrees with the amount's own currency");
+  }
   if (currencies.length === 1) return currencies[0];
 
   const isDollar = currencies.length < CURRENCIES.length;

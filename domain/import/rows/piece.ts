@@ -9,7 +9,7 @@ import { askMetal, assertSolidMetal, findRowMetal, readPurity } from './material
 import { arePuritiesClose } from '../cells/purity';
 import { SkippedRowError } from '../sheet';
 import { readPieceWeight, type Weight } from './measures';
-import { getColumn, readCell, type Row } from './rowReader';
+import { getColumn, readText, type Row } from './rowReader';
 
 /** A stated fine weight within this fraction of gross times purity is that product, rounded. */
 const FINE_WEIGHT_TOLERANCE = 0.005;
@@ -32,10 +32,12 @@ function buildFromFineWeight(
   if (gross) {
     const weights = { grossWeight: gross.value, weightUnit: gross.unit, stoneGrams };
     const fineness = fine.grams / (gross.grams - stoneGrams);
-    if (purity && Math.abs(fineness / purity.fineness - 1) < FINE_WEIGHT_TOLERANCE)
+    if (purity && Math.abs(fineness / purity.fineness - 1) < FINE_WEIGHT_TOLERANCE) {
       return { ...weights, ...purity };
-    if (fineness < MIN_DERIVED_FINENESS || fineness > 1 + FINE_WEIGHT_TOLERANCE)
+    }
+    if (fineness < MIN_DERIVED_FINENESS || fineness > 1 + FINE_WEIGHT_TOLERANCE) {
       throw new SkippedRowError("Its fine weight doesn't fit its gross weight.");
+    }
     if (!purity) return { ...weights, fineness: Math.min(fineness, 1) };
   }
   const fineness = purity?.fineness ?? 1;
@@ -85,9 +87,23 @@ function askMissingPurity(row: Row): Purity {
   return { fineness: 1 };
 }
 
+function readPieceByName(
+  name: string,
+  metal: Metal | undefined,
+  purity: Purity | undefined,
+): Piece {
+  const item = matchCatalogueItem(name, metal);
+  if (!item || (purity && !arePuritiesClose(purity, item))) {
+    throw new SkippedRowError("It has no weight, and doesn't match exactly one catalogue piece.");
+  }
+  return buildCataloguePiece(item);
+}
+
+/** Returns the metal and weights of one piece, from the row or else from the catalogue. */
 export function readPiece(row: Row, name: string, quantity: number): Piece {
   assertSolidMetal(row, name);
-  const datedName = `${name} ${/^\d{4}$/.exec(String(readCell(row, 'year'))) ?? ''}`;
+  const yearText = readText(row, 'year') ?? '';
+  const datedName = /^\d{4}$/.test(yearText) ? `${name} ${yearText}` : name;
   const statedMetal = findRowMetal(row, name);
   const gross = readPieceWeight(row, 'grossWeight', quantity);
   const fine =
@@ -115,16 +131,4 @@ export function readPiece(row: Row, name: string, quantity: number): Piece {
     stoneGrams,
     ...(purity ?? askMissingPurity(row)),
   };
-}
-
-function readPieceByName(
-  name: string,
-  metal: Metal | undefined,
-  purity: Purity | undefined,
-): Piece {
-  const item = matchCatalogueItem(name, metal);
-  if (!item || (purity && !arePuritiesClose(purity, item))) {
-    throw new SkippedRowError("It has no weight, and doesn't match exactly one catalogue piece.");
-  }
-  return buildCataloguePiece(item);
 }

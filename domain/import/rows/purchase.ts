@@ -13,8 +13,9 @@ import { getColumn, readText, rejectCell, type Row } from './rowReader';
 /** Returns an amount that must be in the purchase's `currency`, or 0 for an empty cell. */
 function readAmountInCurrency(row: Row, field: Field, currency: Currency): number {
   const amount = readAmount(row, field);
-  if (amount?.value && !amount.currencies.includes(currency))
+  if (amount?.value && !amount.currencies.includes(currency)) {
     rejectCell(row, field, `isn't in ${currency}, as the price is`);
+  }
   return amount?.value ?? 0;
 }
 
@@ -100,7 +101,10 @@ export function readPurchase(row: Row, quantity: number): PurchaseDraft | null {
   };
 }
 
-/** Returns the held pieces' share of `purchase`. Running totals are prorated, so that the cost is exact. */
+/**
+ * Returns the held pieces' share of `purchase`. Running totals are prorated, so that the cost is
+ * exact.
+ */
 export function proratePurchase(
   purchase: PurchaseDraft,
   heldQuantity: number,

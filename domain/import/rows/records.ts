@@ -29,7 +29,9 @@ export interface RowRecords {
 
 export type HoldingIdentity = Pick<Holding, 'id' | 'importHash' | 'createdAt' | 'updatedAt'>;
 
-/** Validates with the schema that the forms and storage use, and skips the row on its first error. */
+/**
+ * Validates with the schema that the forms and storage use, and skips the row on its first error.
+ */
 function parseRecord<Output>(schema: z.ZodType<Output>, record: Output): Output {
   const result = schema.safeParse(record);
   if (result.success) return result.data;
@@ -40,7 +42,10 @@ function parseRecord<Output>(schema: z.ZodType<Output>, record: Output): Output 
   throw new SkippedRowError(fieldLabel ? `${capitalizeText(fieldLabel)}: ${message}` : message);
 }
 
-/** A year such as "Mixed" or a date such as "Mar 2021" affects no figure, so it is kept in the notes. */
+/**
+ * A year such as "Mixed" or a date such as "Mar 2021" affects no figure, so it is kept in the
+ * notes.
+ */
 function readYearAndNotes(row: Row): Pick<Holding, 'year' | 'notes'> {
   const yearText = String(readCell(row, 'year') ?? '');
   const dateText = readText(row, 'purchaseDate') ?? '';
@@ -58,8 +63,9 @@ function readQuantity(row: Row, name: string): number {
   const quantity = readCount(row, 'quantity');
   if (quantity !== undefined) return parseRecord(quantitySchema, quantity);
   if (readText(row, 'quantity') !== undefined) rejectCell(row, 'quantity', "isn't a whole number");
-  if (COUNT_IN_NAME.test(name))
+  if (COUNT_IN_NAME.test(name)) {
     throw new SkippedRowError('Its name gives a number of pieces. Put that in a Quantity column.');
+  }
   return 1;
 }
 

@@ -19,8 +19,8 @@ function findDoubtfulColumns({ table: { columns }, mapping }: TableContext): num
 }
 
 /**
- * Returns a function that skips a row that is misaligned or that its format excludes. Until the user
- * has confirmed the mapping, it also skips a row whose meaning an unread cell could change.
+ * Returns a function that skips a row that is misaligned or that its format excludes. Until the
+ * user has confirmed the mapping, it also skips a row whose meaning an unread cell could change.
  */
 export function createRowCheck(
   context: TableContext,
