@@ -1,10 +1,13 @@
 import { rollup } from 'd3-array';
+import { z } from 'zod';
 
 import { MAX_HOLDING_COUNT } from '@/constants/limits';
 import { ledgerSchema, type Ledger } from '@/types/ledger';
 import { UserFacingError } from '@/utils/errors';
 
 import { countDisposedPieces } from './positions';
+
+const compiledSchema = z.compile(ledgerSchema);
 
 function assertUnique(values: string[], fieldName: string): void {
   if (new Set(values).size !== values.length) {
@@ -55,7 +58,7 @@ function assertIntegrity({ holdings, purchases, disposals, snapshots, quotes }: 
 
 /** Validates data from storage or a backup. Throws if a record or a reference is invalid. */
 export function parseLedger(data: unknown): Ledger {
-  const ledger = ledgerSchema.parse(data);
+  const ledger = compiledSchema.parse(data);
   assertIntegrity(ledger);
   return ledger;
 }
@@ -72,7 +75,7 @@ function getNewRecords<Item>(previousRecords: Item[], nextRecords: Item[]): Item
  */
 export function assertValidUpdate(previous: Ledger, next: Ledger): void {
   assertIntegrity(next);
-  ledgerSchema.parse({
+  compiledSchema.parse({
     holdings: getNewRecords(previous.holdings, next.holdings),
     purchases: getNewRecords(previous.purchases, next.purchases),
     disposals: getNewRecords(previous.disposals, next.disposals),

@@ -1,4 +1,4 @@
-import { ascending, rollup } from 'd3-array';
+import { ascending, rollups } from 'd3-array';
 
 import type { Metal } from '@/constants/metals';
 import type { Disposal } from '@/types/disposal';
@@ -54,10 +54,8 @@ export function buildPositions(
 ): Position[] {
   const purchasesByHoldingId = new Map<string, Purchase>();
   for (const purchase of records.purchases) purchasesByHoldingId.set(purchase.holdingId, purchase);
-  const disposalsByHoldingId = rollup(
-    records.disposals,
-    sortDisposals,
-    (disposal) => disposal.holdingId,
+  const disposalsByHoldingId = new Map(
+    rollups(records.disposals, sortDisposals, (disposal) => disposal.holdingId),
   );
 
   return records.holdings.map((holding) => {

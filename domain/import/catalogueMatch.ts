@@ -1,10 +1,11 @@
-import { METALS, type Metal } from '@/constants/metals';
+import { mapMetals, METALS, type Metal } from '@/constants/metals';
 import type { CatalogueItem } from '@/types/catalogue';
 
 import { CATALOGUE, tokenizeName } from '../catalogue';
 import { arePuritiesClose } from './cells/purity';
 
 const WEIGHT_TOLERANCE = 0.01;
+const MAX_ALLOY_FINENESS = 0.99;
 const YEAR = /\b(18|19|20)\d\d\b/;
 /** A word that does not distinguish catalogue items. */
 const IGNORED_TOKEN = /^(coin|bullion|full|troy|bu|random|year|secondary|market|fine)$/;
@@ -30,7 +31,9 @@ const entries = CATALOGUE.map((item) => ({
   nameTokens: getNameTokens(item.name),
   allTokens: new Set(getNameTokens([item.name, item.series, item.metal, item.country].join(' '))),
 }));
-const alloyEntries = entries.filter(({ item }) => item.fineness < 0.99);
+const alloyEntriesByMetal = mapMetals((metal) =>
+  entries.filter(({ item }) => item.metal === metal && item.fineness < MAX_ALLOY_FINENESS),
+);
 
 function isCloseWeight(grams: number, expectedGrams: number): boolean {
   return Math.abs(grams / expectedGrams - 1) < WEIGHT_TOLERANCE;
@@ -91,9 +94,9 @@ export function findNominalWeightItem(
   grams: number,
   fineness: number,
 ): CatalogueItem | undefined {
-  return alloyEntries.find(
+  if (fineness >= MAX_ALLOY_FINENESS) return undefined;
+  return alloyEntriesByMetal[metal].find(
     ({ item, nameTokens }) =>
-      item.metal === metal &&
       isCloseWeight(grams, item.fineGrams) &&
       arePuritiesClose(item, { fineness }) &&
       getNameTokens(name).some(

@@ -87,7 +87,6 @@ async function readRows(
         id: createId(),
         importHash,
         createdAt,
-        updatedAt: createdAt,
       });
       records.holdings.push(holding);
       if (purchase) records.purchases.push(purchase);

@@ -110,6 +110,8 @@ export function proratePurchase(
   heldQuantity: number,
   quantity: number,
 ): PurchaseDraft {
+  if (heldQuantity === quantity) return purchase;
+
   function getHeldShare(amount: MinorUnits): MinorUnits {
     return amount - prorateAmount(amount, quantity - heldQuantity, quantity);
   }

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { METAL_LABELS } from '@/constants/metals';
 import { disposalSchema, type Disposal } from '@/types/disposal';
@@ -21,13 +21,19 @@ import { readCell, readText, rejectCell, type Row } from './rowReader';
 const COUNT_IN_NAME =
   /^\d+ ?[x×]|^\d{1,3} (?!francs|pesos|dollars|cents)[a-z]+s$|\b[x×] ?\d+$|\b(tube|roll|box|lot|set) of \d+/i;
 
+const RECORD_SCHEMAS = {
+  holding: z.compile(holdingSchema),
+  purchase: z.compile(purchaseSchema),
+  disposal: z.compile(disposalSchema),
+};
+
 export interface RowRecords {
   holding: Holding;
   purchase: Purchase | null;
   disposal: Disposal | null;
 }
 
-export type HoldingIdentity = Pick<Holding, 'id' | 'importHash' | 'createdAt' | 'updatedAt'>;
+export type HoldingIdentity = Pick<Holding, 'id' | 'importHash' | 'createdAt'>;
 
 /**
  * Validates with the schema that the forms and storage use, and skips the row on its first error.
@@ -70,7 +76,7 @@ function readQuantity(row: Row, name: string): number {
 }
 
 /** Throws `SkippedRowError` for a row that cannot be imported as it stands. */
-export function readRecords(row: Row, identity: HoldingIdentity): RowRecords {
+export function readRecords(row: Row, { id, importHash, createdAt }: HoldingIdentity): RowRecords {
   const name = readText(row, 'name');
   const quantity = readQuantity(row, name ?? '');
   const heldQuantity = readCount(row, 'heldQuantity') ?? quantity;
@@ -84,10 +90,20 @@ export function readRecords(row: Row, identity: HoldingIdentity): RowRecords {
     item?.form ??
     findPieceForm(name ?? '') ??
     'other';
+  const { year, notes } = readYearAndNotes(row);
   const holding = {
-    ...identity,
-    ...piece,
-    ...readYearAndNotes(row),
+    id,
+    importHash,
+    createdAt,
+    updatedAt: createdAt,
+    metal: piece.metal,
+    grossWeight: piece.grossWeight,
+    weightUnit: piece.weightUnit,
+    stoneGrams: piece.stoneGrams,
+    fineness: piece.fineness,
+    karat: piece.karat,
+    year,
+    notes,
     catalogueId: item && matchesCatalogueItem(piece, item) ? item.id : undefined,
     name: name ?? `${METAL_LABELS[piece.metal]} ${form === 'other' ? 'piece' : form}`,
     form,
@@ -99,12 +115,15 @@ export function readRecords(row: Row, identity: HoldingIdentity): RowRecords {
   const purchase = readPurchase(row, quantity);
   const disposal = readDisposal(row, heldQuantity, purchase);
   // A row has at most one purchase and one disposal, so each can share the holding's id.
-  const ids = { id: identity.id, holdingId: identity.id };
+  const ids = { id, holdingId: id };
   return {
-    holding: parseRecord(holdingSchema, holding),
+    holding: parseRecord(RECORD_SCHEMAS.holding, holding),
     purchase:
       purchase &&
-      parseRecord(purchaseSchema, { ...ids, ...proratePurchase(purchase, heldQuantity, quantity) }),
-    disposal: disposal && parseRecord(disposalSchema, { ...ids, ...disposal }),
+      parseRecord(RECORD_SCHEMAS.purchase, {
+        ...ids,
+        ...proratePurchase(purchase, heldQuantity, quantity),
+      }),
+    disposal: disposal && parseRecord(RECORD_SCHEMAS.disposal, { ...ids, ...disposal }),
   };
 }
