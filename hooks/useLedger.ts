@@ -1,4 +1,5 @@
-import { useStore } from 'zustand';
+import { useNavigation } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import type { Position } from '@/domain/positions';
 import type { PremiumReport } from '@/domain/premiumReport';
@@ -15,8 +16,26 @@ import type { Settings } from '@/types/settings';
 
 import { useStores } from './useStores';
 
+/**
+ * A covered screen stays mounted, so it skips changes until it has focus again. A change of settings,
+ * such as stealth mode, renders every screen at once.
+ */
 function useLedgerSelector<Value>(selectValue: (ledger: Ledger) => Value): Value {
-  return useStore(useStores().ledger, ({ ledger }) => selectValue(ledger));
+  const store = useStores().ledger;
+  const navigation = useNavigation();
+  const subscribeToChanges = useCallback(
+    (onChange: () => void) => {
+      const subscriptions = [
+        navigation.addListener('focus', onChange),
+        store.subscribe(({ ledger }, previous) => {
+          if (navigation.isFocused() || ledger.settings !== previous.ledger.settings) onChange();
+        }),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [navigation, store],
+  );
+  return useSyncExternalStore(subscribeToChanges, () => selectValue(store.getState().ledger));
 }
 
 export function useLedger(): Ledger {

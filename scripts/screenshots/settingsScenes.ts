@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { readFixture } from '@/dev/readFixture';
 
 import { createFileStep, createFillStep, createWaitStep, scrollToEnd, type Scene } from './scene';
@@ -12,7 +14,29 @@ const PICK_BACKUP_STEP = createFileStep('Choose a backup file', 'backup-v1.cupel
 const PICK_SHEET_STEP = createFileStep('Choose a spreadsheet', 'import/own-sheet.csv');
 const REVIEW_STEPS = [PICK_SHEET_STEP, /^3 April/, 'The whole row', 'Continue'];
 
+/** Keeps a progress bar on screen for long enough to capture. */
+async function throttleCpu(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 10 });
+}
+
+async function hidePage(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+}
+
+/** Makes the next render of a figure throw. */
+async function breakNumberFormat(page: Page): Promise<void> {
+  await page.evaluate(
+    () => void Object.defineProperty(Intl.NumberFormat.prototype, 'format', { value: null }),
+  );
+}
+
 export const SETTINGS_SCENES: Scene[] = [
+  { name: 'app-switcher', url: '/?ledger=sample', steps: ['Holdings', hidePage] },
+  { name: 'render-error', url: '/?ledger=sample', steps: ['Scrap', breakNumberFormat, 'Holdings'] },
   { name: 'lock', url: '/?ledger=sample&auth=fail' },
   { name: 'lock-passcode', url: '/?ledger=sample&auth=passcode-only' },
   { name: 'lock-no-passcode', url: '/?ledger=sample&auth=none' },
@@ -29,6 +53,11 @@ export const SETTINGS_SCENES: Scene[] = [
   { name: 'privacy', url: '/settings/privacy?ledger=empty' },
   { name: 'export', url: '/settings/export?ledger=sample' },
   { name: 'backup', url: '/settings/backup?ledger=sample' },
+  {
+    name: 'backup-progress',
+    url: '/settings/backup?ledger=sample',
+    steps: [throttleCpu, ...BACKUP_STEPS],
+  },
   {
     name: 'backup-ready',
     url: '/settings/backup?ledger=sample',
