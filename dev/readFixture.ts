@@ -5,3 +5,5 @@ import path from 'node:path';
 export function readFixture(name: string): Buffer {
   return readFileSync(path.join(__dirname, 'fixtures', name));
 }
+
+export const TEST_PASSPHRASE = readFixture('backup-v1.passphrase').toString();

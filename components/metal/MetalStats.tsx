@@ -67,7 +67,7 @@ export function MetalStats({ positions }: { positions: Position[] }): ReactEleme
         <StatTile label="Cost">
           <Text isTabular>{costText}</Text>
         </StatTile>
-        <StatTile label={`Average cost / ${displayUnit}`}>
+        <StatTile label={`Avg cost / ${displayUnit}`}>
           <Text isTabular>{formatter.formatUnitPrice(averageCost)}</Text>
         </StatTile>
       </Columns>

@@ -85,13 +85,14 @@ export function ScrapLineEditor({
             />
           </Field>
         ))}
-        <View accessible className="items-end gap-1.5">
-          <Text variant="caption" tone="muted">
-            Fine
-          </Text>
-          <Text isTabular className="py-3.5 text-right">
+        <View
+          accessible
+          className="grow flex-row flex-wrap content-end items-baseline justify-end gap-x-1.5 pb-1"
+        >
+          <Text isTabular>
             {formatter.formatWeight(piece && calculateFineGrams(piece, 1), 'g')}
           </Text>
+          <Note>fine</Note>
         </View>
       </Columns>
       {error && (

@@ -22,11 +22,14 @@ export function ToastHost(): ReactElement | null {
 
   const isError = toast.type === 'error';
   return (
-    <View className="pointer-events-none absolute inset-x-gutter" style={{ top: insets.top + 12 }}>
+    <View
+      className="pointer-events-none absolute inset-x-4"
+      style={{ top: Math.max(insets.top, 12) }}
+    >
       <Animated.View entering={FadeInUp.duration(160)}>
         <View
           role="alert"
-          className={`max-w-full flex-row items-center gap-2 self-center rounded-card px-4 py-3 ${isError ? 'bg-loss' : 'bg-primary'}`}
+          className={`flex-row items-center gap-2 rounded-card px-4 py-3 ${isError ? 'bg-loss' : 'bg-primary'}`}
           style={SHADOWS.floating}
         >
           <Icon icon={isError ? TriangleAlert : CircleCheck} color="background" size={18} />

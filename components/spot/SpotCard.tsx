@@ -17,6 +17,7 @@ import { getSnapshotSpot } from '@/domain/snapshotLookup';
 import { useUnmaskedFormatter } from '@/hooks/useFormatter';
 import { useLedger, usePrices } from '@/hooks/useLedger';
 import { useNow, useToday } from '@/hooks/useNow';
+import { useSpot } from '@/hooks/useSpot';
 import type { SpotQuote } from '@/types/spot';
 import { formatTimestamp } from '@/utils/dates';
 
@@ -27,6 +28,14 @@ function QuoteStatus({ quote }: { quote: SpotQuote }): ReactElement | null {
   if (caveat) return <Badge tone="warning" label={caveat} />;
   return changePercent === null ? null : (
     <TrendPill percent={changePercent} formatter={formatter} />
+  );
+}
+
+function MissingQuoteStatus(): ReactElement {
+  return useSpot().isRefreshing ? (
+    <Badge label="Fetching…" />
+  ) : (
+    <Badge tone="warning" label="No price" />
   );
 }
 
@@ -57,7 +66,7 @@ export function SpotCard({ metal }: { metal: Metal }): ReactElement {
           {quote && <Note>/ ozt</Note>}
         </View>
         <View className="mt-auto flex-row items-center gap-2.5">
-          {quote ? <QuoteStatus quote={quote} /> : <Badge tone="warning" label="No price" />}
+          {quote ? <QuoteStatus quote={quote} /> : <MissingQuoteStatus />}
           {quote && countKnownPoints(points) > 1 && (
             <View aria-hidden className="flex-1">
               <TimeChart

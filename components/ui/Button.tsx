@@ -8,9 +8,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const VARIANTS = {
-  primary: { className: 'min-h-12 bg-primary px-4', color: 'onPrimary' },
-  outline: { className: 'min-h-12 border border-primary px-4', color: 'primary' },
-  destructive: { className: 'min-h-12 bg-loss px-4', color: 'background' },
+  primary: { className: 'min-h-12 bg-primary px-2.5', color: 'onPrimary' },
+  outline: { className: 'min-h-12 border border-primary px-2.5', color: 'primary' },
+  destructive: { className: 'min-h-12 bg-loss px-2.5', color: 'background' },
   link: { className: 'min-h-11 min-w-11', color: 'link' },
 } as const;
 

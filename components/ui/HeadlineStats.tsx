@@ -22,12 +22,8 @@ export function HeadlineStats({
     <View
       className={`mt-3 flex-row flex-wrap justify-between gap-x-3 gap-y-2 border-border ${hasDivider ? 'border-t pt-3' : ''}`}
     >
-      {stats.map(({ label, value, tone }, index) => (
-        <View
-          key={label}
-          accessible
-          className={index % 2 === 1 ? 'ml-auto shrink items-end' : 'shrink'}
-        >
+      {stats.map(({ label, value, tone }) => (
+        <View key={label} accessible className="shrink">
           <Note>{label}</Note>
           <Text variant="label" tone={tone} isTabular>
             {value}

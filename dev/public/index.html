@@ -23,6 +23,10 @@
         visibility: hidden;
       }
     </style>
+    <script>
+      // A phone has no scheduler.yield, which would let scrypt run ahead of the progress bar.
+      window.scheduler = undefined;
+    </script>
   </head>
   <body>
     <div id="root"></div>

@@ -96,7 +96,7 @@ export const LEDGER_SCENES: Scene[] = [
   {
     name: 'scrap',
     url: '/scrap?ledger=empty',
-    steps: [...SCRAP_STEPS, (page) => page.getByText('Scrap calculator').scrollIntoViewIfNeeded()],
+    steps: [...SCRAP_STEPS, (page) => page.getByText('Scrap calculator').click()],
   },
   { name: 'scrap-empty', url: '/scrap?ledger=empty' },
   {

@@ -1,24 +1,17 @@
 import type { Page } from '@playwright/test';
 
-import { readFixture } from '@/dev/readFixture';
+import { TEST_PASSPHRASE } from '@/dev/readFixture';
 
 import { createFileStep, createFillStep, createWaitStep, scrollToEnd, type Scene } from './scene';
-
-const PASSPHRASE = readFixture('backup-v1.passphrase').toString();
+import { throttleCpu } from '../support/pageActions';
 
 const BACKUP_STEPS = [
-  createFillStep({ Passphrase: PASSPHRASE, 'Passphrase again': PASSPHRASE }),
+  createFillStep({ Passphrase: TEST_PASSPHRASE, 'Passphrase again': TEST_PASSPHRASE }),
   'Create backup',
 ];
 const PICK_BACKUP_STEP = createFileStep('Choose a backup file', 'backup-v1.cupel');
 const PICK_SHEET_STEP = createFileStep('Choose a spreadsheet', 'import/own-sheet.csv');
 const REVIEW_STEPS = [PICK_SHEET_STEP, /^3 April/, 'The whole row', 'Continue'];
-
-/** Keeps a progress bar on screen for long enough to capture. */
-async function throttleCpu(page: Page): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setCPUThrottlingRate', { rate: 10 });
-}
 
 async function hidePage(page: Page): Promise<void> {
   await page.evaluate(() => {
@@ -84,7 +77,7 @@ export const SETTINGS_SCENES: Scene[] = [
     url: '/settings/restore?ledger=extreme',
     steps: [
       PICK_BACKUP_STEP,
-      createFillStep({ Passphrase: PASSPHRASE }),
+      createFillStep({ Passphrase: TEST_PASSPHRASE }),
       'Open backup',
       createWaitStep('In the backup'),
     ],

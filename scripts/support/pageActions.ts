@@ -29,3 +29,9 @@ export async function chooseFile(page: Page, controlName: string, filePath: stri
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
+
+/** Keeps a progress bar on screen for long enough to capture or cancel. */
+export async function throttleCpu(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 20 });
+}

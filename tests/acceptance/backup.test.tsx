@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildHolding, buildPurchase } from '@/dev/builders';
+import { TEST_PASSPHRASE } from '@/dev/readFixture';
 import type { MemoryFile } from '@/dev/standIns/files';
 
 import {
@@ -11,7 +12,6 @@ import {
   renderApp,
 } from '../support/renderApp';
 
-const PASSPHRASE = 'correct test passphrase';
 const records = { holdings: [buildHolding()], purchases: [buildPurchase()] };
 
 async function waitForKeyDerivation() {
@@ -21,7 +21,7 @@ async function waitForKeyDerivation() {
 async function createSharedBackup() {
   const services = await renderApp({ url: '/settings', ledger: records });
   await pressControls(/^Backup and restore/);
-  await fillFields({ Passphrase: PASSPHRASE, 'Passphrase again': PASSPHRASE });
+  await fillFields({ Passphrase: TEST_PASSPHRASE, 'Passphrase again': TEST_PASSPHRASE });
   await pressControls('Create backup');
   await waitForKeyDerivation();
   await pressControls('Share backup');
@@ -65,7 +65,7 @@ describe('acceptance check 10: backup round trip', () => {
   });
 
   it('returns the data with the right passphrase', async () => {
-    const services = await openBackupAfterDeletion(PASSPHRASE);
+    const services = await openBackupAfterDeletion(TEST_PASSPHRASE);
 
     await pressControls('Replace with this backup');
 

@@ -1,11 +1,13 @@
 import { expect } from '@playwright/test';
 
+import { TEST_PASSPHRASE } from '@/dev/readFixture';
 import { scrubChart } from '@/scripts/screenshots/scene';
 import {
   chooseFile,
   fillFields,
   getControl,
   pressControls,
+  throttleCpu,
   waitForText,
 } from '@/scripts/support/pageActions';
 
@@ -46,10 +48,9 @@ test('selling part of a lot logs its gain', async ({ page }) => {
 });
 
 test('a backup restores the ledger after all data is deleted', async ({ page }) => {
-  const passphrase = 'browser test passphrase';
   await page.goto('/settings?ledger=sample');
   await pressControls(page, /^Backup and restore/);
-  await fillFields(page, { Passphrase: passphrase, 'Passphrase again': passphrase });
+  await fillFields(page, { Passphrase: TEST_PASSPHRASE, 'Passphrase again': TEST_PASSPHRASE });
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     pressControls(page, 'Create backup', 'Share backup'),
@@ -57,10 +58,20 @@ test('a backup restores the ledger after all data is deleted', async ({ page }) 
   await pressControls(page, "Yes, it's saved", 'Delete all data', 'Delete all', 'Restore a backup');
 
   await chooseFile(page, 'Choose a backup file', await download.path());
-  await fillFields(page, { Passphrase: passphrase });
+  await fillFields(page, { Passphrase: TEST_PASSPHRASE });
   await pressControls(page, 'Open backup', 'Replace with this backup');
 
   await expect(page.getByText('29 holdings · 269 pieces')).toBeVisible();
+});
+
+test('a backup can be cancelled while its key is derived', async ({ page }) => {
+  await page.goto('/settings/backup?ledger=sample');
+  await fillFields(page, { Passphrase: TEST_PASSPHRASE, 'Passphrase again': TEST_PASSPHRASE });
+  await throttleCpu(page);
+
+  await pressControls(page, 'Create backup', 'Cancel');
+
+  await expect(getControl(page, 'Create backup')).toBeVisible();
 });
 
 test('an export imports into an empty ledger with the same total', async ({ page }) => {
