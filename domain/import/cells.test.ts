@@ -9,6 +9,7 @@ describe('weights', () => {
     [{ Weight: '2', Unit: 'troy oz' }, 62.20695],
     [{ Weight: undefined, Grams: '12.5' }, 12.5],
     [{ 'Stones (g)': '1' }, 9],
+    [{ 'Stone weight (ct)': '1.5' }, 9.7],
     [{ Weight: undefined, Purity: '22ct', AGW: '0.2354' }, 7.32176],
     [{ Weight: undefined, Purity: undefined, 'Fine oz': '1' }, 31.10348],
     [{ Weight: '1 oz', Purity: '22ct', AGW: '1' }, 31.10348],

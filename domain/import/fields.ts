@@ -34,7 +34,10 @@ export const MAPPABLE_FIELDS = {
   weightUnit: { label: 'Weight unit', headers: 'weight unit, unit, uom, unit of measure, einheit' },
   purity: { label: 'Purity', headers: 'purity, fineness, hallmark, feinheit, feingehalt' },
   karat: { label: 'Karat', headers: 'karat, carat, karats, kt, ct' },
-  stones: { label: 'Stones', headers: 'stones, stone weight, stone' },
+  stones: {
+    label: 'Stones',
+    headers: 'stones, stone weight, stone, stones ct, stone weight ct, stone carats',
+  },
   year: { label: 'Year', headers: 'year, mint year, jahr' },
   serialNumber: { label: 'Serial number', headers: 'serial number, serial no, serial' },
   location: {

@@ -10,6 +10,8 @@ import type { Field } from '../fields';
 import { readNumber } from './formattedCells';
 import { getColumn, readCell, rejectCell, type Row } from './rowReader';
 
+const GRAMS_PER_CARAT = 0.2;
+
 const UNIT_OPTIONS = buildOptions<SheetWeightUnit>(['g', 'ozt', 'kg', 'dwt'], {
   g: 'Grams',
   ozt: 'Troy ounces',
@@ -85,6 +87,19 @@ export function readPieceWeight(row: Row, field: Field, quantity: number): Weigh
   const unit = sheetUnit === 'kg' ? 'g' : sheetUnit;
   const value = sheetUnit === 'kg' ? sheetValue * GRAMS_PER_KILOGRAM : sheetValue;
   return { value, unit, grams: convertToGrams(value, unit) };
+}
+
+/** Returns the stones of one piece. Gems are usually weighed in carats. */
+export function readStoneGrams(row: Row, quantity: number): number {
+  const number = readNumber(row, 'stones');
+  if (!number?.value) return 0;
+  if (!/\b(cts?|carats?)\b/i.test(number.affix || getColumn(row, 'stones').header)) {
+    return readPieceWeight(row, 'stones', quantity)?.grams ?? 0;
+  }
+  return (
+    (number.value * GRAMS_PER_CARAT) /
+    (getBasis(row, 'stones', quantity) === 'total' ? quantity : 1)
+  );
 }
 
 export interface Amount {

@@ -8,7 +8,7 @@ import { findNominalWeightItem, matchCatalogueItem } from '../catalogueMatch';
 import { askMetal, assertSolidMetal, findRowMetal, readPurity } from './material';
 import { arePuritiesClose } from '../cells/purity';
 import { SkippedRowError } from '../sheet';
-import { readPieceWeight, type Weight } from './measures';
+import { readPieceWeight, readStoneGrams, type Weight } from './measures';
 import { getColumn, readText, type Row } from './rowReader';
 
 /** A stated fine weight within this fraction of gross times purity is that product, rounded. */
@@ -117,7 +117,7 @@ export function readPiece(row: Row, name: string, quantity: number): Piece {
   const purity = metal && readPurity(row, name, metal);
   if (!weight || !metal) return readPieceByName(datedName, metal, purity);
 
-  const stoneGrams = readPieceWeight(row, 'stones', quantity)?.grams ?? 0;
+  const stoneGrams = readStoneGrams(row, quantity);
   if (fine) return { ...buildFromFineWeight(fine, gross, purity, stoneGrams), metal };
 
   const item = purity
