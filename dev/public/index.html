@@ -22,6 +22,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* The dev server injects CSS after NativeWind starts, which throws unless this is already set. */
+      :root {
+        --css-interop-darkMode: media;
+      }
     </style>
     <script>
       // A phone has no scheduler.yield, which would let scrypt run ahead of the progress bar.
