@@ -57,11 +57,14 @@ function sumPremiums(
   let missingRateCount = 0;
   for (const { purchase, meltAtPurchase } of premiums) {
     const cost = convertCost(purchase, currency, snapshots);
-    const rate = purchase.currency === currency ? 1 : (cost ?? NaN) / calculateCost(purchase);
-    if (cost === null || !Number.isFinite(rate)) {
+    const isForeign = purchase.currency !== currency;
+    const originalCost = calculateCost(purchase);
+    // The rate is the ratio of the two costs, which a cost of zero leaves unknown.
+    if (cost === null || (isForeign && originalCost === 0)) {
       missingRateCount += 1;
       continue;
     }
+    const rate = isForeign ? cost / originalCost : 1;
     totalCost += cost;
     totalMelt += Math.round(meltAtPurchase * rate);
   }
