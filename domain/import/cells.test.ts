@@ -174,6 +174,23 @@ describe('questions', () => {
     expect((await importRow(cells, { [id]: answer })).positions).toMatchObject([expectedPosition]);
   });
 
+  it.each([
+    ['1,000', '7,98'],
+    ['1.000', '7.98'],
+  ])('asks about %p beside %p', async (firstWeight, secondWeight) => {
+    const proposal = await importFile(
+      `Metal;Grams;Purity\nGold;${firstWeight};22\nGold;${secondWeight};22`,
+    );
+
+    expect(proposal).toMatchObject({ holdings: [], questions: [{ kind: 'numberFormat' }] });
+  });
+
+  it('reads "1,000" as 1 in a column padded to three decimals', async () => {
+    const { holdings } = await importFile('Metal;Grams;Purity\nGold;1,000;22\nGold;0,500;22');
+
+    expect(holdings[0].grossWeight).toBe(1);
+  });
+
   it("takes a column's format from its other cells", async () => {
     const { positions } = await importFile(
       'Metal;Grams;Purity;Price;Date\nGold;7,988;22;5 €;03/04/2024\nGold;3,99;22;5 €;25/04/2024',

@@ -15,21 +15,28 @@ interface Ambiguity<Format extends string, Value> {
   descriptions: Record<Format, string>;
   parseReadings: (cell: Cell) => Partial<Record<Format, Value>>;
   formatReading: (value: Value) => string;
+  /** True if `cells` cast doubt on a `format` that some of them prove. */
+  contradictsFormat?: (format: Format, cells: Cell[]) => boolean;
 }
 
 /** Returns the format that the column's unambiguous cells agree on, or null. */
 function inferColumnFormat<Format extends string, Value>(
   { context }: Row,
   field: Field,
-  { formats, parseReadings }: Ambiguity<Format, Value>,
+  { formats, parseReadings, contradictsFormat }: Ambiguity<Format, Value>,
 ): Format | null {
   const provenFormats = new Set<Format>();
-  for (const { cells } of context.table.rows) {
-    const readings = parseReadings(readCell({ cells, context }, field) ?? '');
+  const columnCells = context.table.rows.flatMap(
+    ({ cells }) => readCell({ cells, context }, field) ?? [],
+  );
+  for (const cell of columnCells) {
+    const readings = parseReadings(cell);
     const validFormats = formats.filter((format) => readings[format] !== undefined);
     if (validFormats.length === 1) provenFormats.add(validFormats[0]);
   }
-  return provenFormats.size === 1 ? [...provenFormats][0] : null;
+  if (provenFormats.size !== 1) return null;
+  const [provenFormat] = provenFormats;
+  return contradictsFormat?.(provenFormat, columnCells) ? null : provenFormat;
 }
 
 /** Chooses between a cell's readings from the rest of its column, or else by asking. */
@@ -62,6 +69,13 @@ function chooseReading<Format extends string, Value>(
   return format === formats[0] ? first : second;
 }
 
+/** Only a column padded to three decimals writes 1 as "1,000". In any other, it may be 1000. */
+function hasPossibleThousands(format: 'point' | 'comma', cells: Cell[]): boolean {
+  const decimalsPattern = format === 'point' ? /\.(\d+)/ : /,(\d+)/;
+  const decimalDigits = cells.map((cell) => decimalsPattern.exec(String(cell))?.[1] ?? '');
+  return decimalDigits.includes('000') && decimalDigits.some((digits) => digits.length < 3);
+}
+
 const NUMBER_AMBIGUITY: Ambiguity<'point' | 'comma', number> = {
   kind: 'numberFormat',
   formats: ['point', 'comma'],
@@ -71,6 +85,7 @@ const NUMBER_AMBIGUITY: Ambiguity<'point' | 'comma', number> = {
   },
   parseReadings: (cell) => parseNumberCell(cell).readings,
   formatReading: String,
+  contradictsFormat: hasPossibleThousands,
 };
 
 /** Returns a cell's number with the text around it, or undefined for an empty cell. */
